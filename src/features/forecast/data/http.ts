@@ -1,0 +1,60 @@
+import type { z } from 'zod';
+
+import { ForecastFailure, type FailureKind } from '@/features/forecast/domain/forecast-provider';
+
+const TIMEOUT_MS = 8_000;
+const MAX_REPLY_BYTES = 2_000_000;
+
+export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
+
+export type Transport = Readonly<{
+  fetch: Fetch;
+  /** Absent in a browser, where any header of ours needs a preflight that the providers lack. */
+  userAgent?: string;
+}>;
+
+export type Reply = Readonly<{ status: number; headers: Headers; text: string }>;
+
+/** One GET, with the time and size limits that every provider shares. Any status resolves. */
+export async function get(
+  { fetch, userAgent }: Transport,
+  url: string,
+  headers: Record<string, string> = {},
+): Promise<Reply> {
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+  try {
+    const response = await fetch(url, {
+      headers: userAgent ? { 'User-Agent': userAgent, ...headers } : {},
+      credentials: 'omit',
+      signal: abort.signal,
+    });
+    refuseIfOversized(Number(response.headers.get('Content-Length')));
+    const body = await response.arrayBuffer();
+    refuseIfOversized(body.byteLength);
+    const text = new TextDecoder().decode(body);
+    return { status: response.status, headers: response.headers, text };
+  } catch (error) {
+    abort.abort();
+    throw error instanceof ForecastFailure ? error : new ForecastFailure('unreachable');
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function refuseIfOversized(bytes: number): void {
+  if (bytes > MAX_REPLY_BYTES) throw new ForecastFailure('unreadable');
+}
+
+export function failureKindOf(status: number): FailureKind {
+  if (status === 429) return 'throttled';
+  return status >= 400 && status < 500 && status !== 408 ? 'refused' : 'unavailable';
+}
+
+export function parseJson<Shape>(text: string, schema: z.ZodType<Shape>): Shape {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    throw new ForecastFailure('unreadable');
+  }
+}
