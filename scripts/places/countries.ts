@@ -1,0 +1,71 @@
+import countries from 'i18n-iso-countries';
+
+// Where the library's first name is the formal one.
+const SHORT_NAMES: Readonly<Record<string, string>> = {
+  BN: 'Brunei',
+  BQ: 'Caribbean Netherlands',
+  CC: 'Cocos Islands',
+  CD: 'DR Congo',
+  CI: 'Ivory Coast',
+  CN: 'China',
+  CZ: 'Czechia',
+  FK: 'Falkland Islands',
+  FM: 'Micronesia',
+  GM: 'Gambia',
+  GS: 'South Georgia',
+  IR: 'Iran',
+  LA: 'Laos',
+  MD: 'Moldova',
+  MF: 'Saint Martin',
+  MK: 'North Macedonia',
+  PS: 'Palestine',
+  RU: 'Russia',
+  SX: 'Sint Maarten',
+  SY: 'Syria',
+  TW: 'Taiwan',
+  TZ: 'Tanzania',
+  US: 'United States',
+  VA: 'Vatican City',
+  VG: 'British Virgin Islands',
+  VI: 'US Virgin Islands',
+};
+
+// What people also type, and the library lacks.
+const EVERYDAY_NAMES: Readonly<Record<string, readonly string[]>> = {
+  AE: ['Emirates'],
+  AU: ['호주'],
+  CV: ['Cabo Verde'],
+  GB: ['Britain', '잉글랜드'],
+  KP: ['북한'],
+  KR: ['Korea', '한국', '남한'],
+  MM: ['Burma'],
+  MO: ['Macau'],
+  NL: ['Holland'],
+  SZ: ['Swaziland'],
+  TL: ['East Timor'],
+  TR: ['Turkey', '터키', '튀르키예'],
+  TW: ['대만', '台灣'],
+  US: ['America'],
+  ZA: ['남아공'],
+};
+
+export function countryName(code: string): string {
+  return SHORT_NAMES[code] ?? countries.getName(code, 'en')!;
+}
+
+/** The country's most used language and script. */
+export function localeOf(code: string): Intl.Locale {
+  return new Intl.Locale(`und-${code}`).maximize();
+}
+
+/** What the country is called in English, in Korean and at home. */
+export function countryNames(code: string): string[] {
+  const translated = ['en', 'ko', localeOf(code).language].flatMap(
+    (language) => countries.getName(code, language, { select: 'all' }) ?? [],
+  );
+  return [countryName(code), ...translated, ...(EVERYDAY_NAMES[code] ?? [])];
+}
+
+export function countryCodes(code: string): string[] {
+  return [code, countries.alpha2ToAlpha3(code)!];
+}
