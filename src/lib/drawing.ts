@@ -26,6 +26,10 @@ export function softened(d: string, color: string): Shape {
   return { ...stroked(d, color, 2), fill: color };
 }
 
+export function faded(shape: Shape, opacity: number): Shape {
+  return { ...shape, opacity };
+}
+
 export function transformed(transform: string, shapes: readonly Shape[]): Shape[] {
   return shapes.map((shape) => ({
     ...shape,

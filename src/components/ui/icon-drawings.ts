@@ -10,7 +10,7 @@ function polar(distance: number, degrees: number): string {
 }
 
 function dot(x: number, y: number): string {
-  return oval(x, y, 0.25);
+  return `M${x} ${y}v0.1`;
 }
 
 function gearTooth(turn: number): string {

@@ -75,8 +75,8 @@ const SHOWER_SKY = [
 const SCENES: Readonly<Record<Condition, readonly Part[]>> = {
   clear: [sunOrMoon],
   fair: [
-    placed('translate(0 0.5) scale(0.92)', sunOrMoon),
-    placed('translate(19.5 22.5) scale(0.62)', cloud),
+    placed('translate(0 1) scale(0.92)', sunOrMoon),
+    placed('translate(15.5 20.5) scale(0.7)', cloud),
   ],
   partlyCloudy: [
     placed('translate(-1 1) scale(0.78)', sunOrMoon),

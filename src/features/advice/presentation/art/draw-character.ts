@@ -3,12 +3,12 @@ import {
   bareArm,
   bareLegs,
   fist,
-  head,
   neckAndChest,
   restingHand,
   wavingHand,
 } from '@/features/advice/presentation/art/body';
 import { COSTUMES } from '@/features/advice/presentation/art/costumes';
+import { head } from '@/features/advice/presentation/art/head';
 import type { Limb } from '@/features/advice/presentation/art/limb';
 import { PAINTS } from '@/features/advice/presentation/art/paints';
 import { ARMS, mirrored } from '@/features/advice/presentation/art/pose';
@@ -21,15 +21,15 @@ const HEIGHT = 400;
 
 // The shoulders and the head tip opposite ways, which keeps the figure from standing to attention.
 const SHOULDER_TILT = 'rotate(-2 0 215)';
-const HEAD_TILT = 'rotate(6 0 116)';
-const UMBRELLA_GRIP = 'translate(86 164) rotate(-23)';
+const HEAD_TILT = 'translate(-1 3) rotate(6 0 116)';
+const UMBRELLA_GRIP = 'translate(87 166) rotate(-24)';
 
 export function drawCharacter(level: OutfitLevel, hasUmbrella: boolean, scheme: Scheme): Drawing {
   const paints = PAINTS[scheme];
   const { skin } = paints;
   const { sleeve, torso, legwear, hat = [] } = COSTUMES[level](paints);
   const dressed = (arm: Limb, hand: readonly Shape[]): Shape[] => [
-    bareArm(arm, skin),
+    ...bareArm(arm, skin),
     ...hand,
     ...(sleeve?.(arm) ?? []),
   ];
@@ -47,10 +47,10 @@ export function drawCharacter(level: OutfitLevel, hasUmbrella: boolean, scheme: 
   ];
 
   const shapes = transformed(`translate(${WIDTH / 2} 0)`, [
-    filled(oval(0, 208, 136), palettes[scheme].accentWash),
+    filled(oval(3, 210, 142), palettes[scheme].accentWash),
     filled(oval(9, 386, 74, 8), palettes[scheme].line),
     ...bareLegs(skin),
-    ...legwear,
+    ...legwear(),
     ...transformed(SHOULDER_TILT, upperBody),
   ]);
   return { width: WIDTH, height: HEIGHT, shapes };

@@ -5,13 +5,13 @@ import { ARMS, bothSides } from '@/features/advice/presentation/art/pose';
 import { filled, transformed, type Drawing } from '@/lib/drawing';
 import type { Scheme } from '@/theme/palette';
 
-const BACK_OF_NECK = 'M-13 127Q0 131 13 127L15 156H-15Z';
+const BACK_OF_NECK = 'M-13 128Q0 133 13 128L15 158H-15Z';
 
+/** The very garment that the character wears, laid flat with no one in it. */
 export function drawGarment(level: OutfitLevel, scheme: Scheme): Drawing {
-  const { cloth, span, sleeve, torso } = COSTUMES[level](PAINTS[scheme]);
-  const [top, bottom] = span;
-  const size = Math.max(bottom - top + 8, 156);
-  const shapes = transformed(`translate(${size / 2} ${(size - top - bottom) / 2})`, [
+  const { cloth, iconFrame, sleeve, torso } = COSTUMES[level](PAINTS[scheme]);
+  const { size, middle } = iconFrame;
+  const shapes = transformed(`translate(${size / 2} ${size / 2 - middle})`, [
     filled(BACK_OF_NECK, cloth.shade),
     ...bothSides(sleeve?.(ARMS.laidFlat) ?? []),
     ...torso,

@@ -1,23 +1,25 @@
-import { attached, type Cut } from '@/features/advice/presentation/art/limb';
+import { attached, tube, type Cut } from '@/features/advice/presentation/art/limb';
 import type { Paint, Paints } from '@/features/advice/presentation/art/paints';
-import { bothLegs, bothSides } from '@/features/advice/presentation/art/pose';
+import {
+  bothLegs,
+  EASED_LEG,
+  mirrored,
+  STANDING_LEG,
+} from '@/features/advice/presentation/art/pose';
 import { cuff, seam, shadedTube } from '@/features/advice/presentation/art/tailoring';
 import { coordinates, filled, softened, stroked, transformed, type Shape } from '@/lib/drawing';
 
-const FULL_LENGTH: Cut = { to: 0.98, widths: [37, 30, 25] };
+const FULL_LENGTH: Cut = { to: 0.99, widths: [37, 32, 27] };
 const SHOE = 'M-8 1Q-1 5 6 -1C10 4 15 6 20 8Q26 10 26 16H-9.5Q-10.5 8 -8 1Z';
 const SOLE = 'M-9 15.5H25.5Q26 18.5 23 18.5H-8.5Z';
 const LACES = 'M5.5 6L8.5 3.5M10 8.5L12.5 6';
 
 export function trousers(cloth: Paint, cut = FULL_LENGTH): Shape[] {
   return [
-    ...bothLegs((leg) => shadedTube(leg, cut, cloth)),
-    filled(
-      'M-30 204H28Q31 214 32.3 225L20 252L0 247L-20 252L-33.5 226Q-33 214 -30 204Z',
-      cloth.base,
-    ),
-    seam('M-0.5 212V236Q5 235 5 229V214', cloth.shade),
-    ...bothSides([seam('M20 213Q22 225 30 228', cloth.shade)]),
+    filled('M-26 208H26L32 226L0 240L-34 226Z', cloth.base),
+    ...shadedTube(EASED_LEG, cut, cloth),
+    ...mirrored([filled(tube(STANDING_LEG, cut), cloth.base)]),
+    seam('M-22 218Q-23 231 -33 236M20 218Q22 231 32.5 235', cloth.shade),
   ];
 }
 
@@ -26,7 +28,7 @@ export function turnUps(at: number, width: number, color: string): Shape[] {
 }
 
 export function creases(cloth: Paint): Shape[] {
-  return bothLegs((leg) => attached(leg, 0.7, [seam('M2 -50V30', cloth.shade)]));
+  return bothLegs((leg) => attached(leg, 0.7, [seam('M3 -20V34', cloth.shade)]));
 }
 
 /** Feet stay flat on the ground, whatever the slant of the leg. */
@@ -40,6 +42,7 @@ export function trainers(canvas: Paint, { cream }: Paints): Shape[] {
     filled('M20 8Q26 10 26 16H15Q15 10 20 8Z', cream.base),
     seam(LACES, cream.base),
     softened(SOLE, cream.light),
+    seam('M-8.5 19H24', cream.shade),
   ]);
 }
 

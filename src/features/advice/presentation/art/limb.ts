@@ -5,12 +5,12 @@ type Point = readonly [x: number, y: number];
 /** Shoulder, elbow and wrist, or hip, knee and ankle. Places on it run from 0 (root) to 1 (tip). */
 export type Limb = Readonly<{ root: Point; joint: Point; tip: Point }>;
 
-/** A stretch of a limb, with its widths spread evenly from one end to the other. */
+/** A stretch of a limb, whose width follows the Bézier curve that `widths` controls. */
 export type Cut = Readonly<{ from?: number; to?: number; widths: readonly number[] }>;
 
-const BEND_START = 0.32;
+const BEND_START = 0.39;
 const BEND_END = 1 - BEND_START;
-const EDGE_STEPS = 16;
+const EDGE_STEPS = 20;
 
 function between([x1, y1]: Point, [x2, y2]: Point, share: number): Point {
   return [x1 + (x2 - x1) * share, y1 + (y2 - y1) * share];
@@ -37,19 +37,24 @@ function pointAt(limb: Limb, place: number, outward: number): Point {
   return [x + outward * Math.cos(heading), y - outward * Math.sin(heading)];
 }
 
+function blend([first = 0, ...rest]: readonly number[], share: number): number {
+  if (rest.length === 0) return first;
+  const mixed = rest.map(
+    (value, index) => (rest[index - 1] ?? first) * (1 - share) + value * share,
+  );
+  return blend(mixed, share);
+}
+
 function widthAt({ from = 0, to = 1, widths }: Cut, place: number): number {
-  const position = ((place - from) / (to - from)) * (widths.length - 1);
-  const weightOf = (index: number): number => Math.max(0, 1 - Math.abs(position - index));
-  return widths.reduce((sum, width, index) => sum + width * weightOf(index), 0);
+  return blend(widths, (place - from) / (to - from));
 }
 
 /** Points down the cut. `side` runs from -1, the edge by the body, to 1, the outer edge. */
-function edge(limb: Limb, cut: Cut, side: (share: number) => number): Point[] {
+function edge(limb: Limb, cut: Cut, side: (place: number) => number): Point[] {
   const { from = 0, to = 1 } = cut;
   return Array.from({ length: EDGE_STEPS + 1 }, (_, step) => {
-    const share = step / EDGE_STEPS;
-    const place = from + (to - from) * share;
-    return pointAt(limb, place, (side(share) * widthAt(cut, place)) / 2);
+    const place = from + ((to - from) * step) / EDGE_STEPS;
+    return pointAt(limb, place, (side(place) * widthAt(cut, place)) / 2);
   });
 }
 
@@ -63,7 +68,7 @@ function curveThrough(points: readonly Point[]): string {
     .join('');
 }
 
-function fromInnerEdge(limb: Limb, cut: Cut, side: (share: number) => number): string {
+function fromInnerEdge(limb: Limb, cut: Cut, side: (place: number) => number): string {
   const inner = edge(limb, cut, () => -1).reverse();
   return `M${curveThrough(edge(limb, cut, side))}L${curveThrough(inner)}Z`;
 }
@@ -74,21 +79,9 @@ export function tube(limb: Limb, cut: Cut): string {
   return fromInnerEdge(limb, cut, () => 1) + cap;
 }
 
-/** The shadow that the body casts on a cut, which thins towards the tip. */
+/** The shadow that the body casts on a cut, which swells near the root and thins to the tip. */
 export function innerShadow(limb: Limb, cut: Cut): string {
-  return fromInnerEdge(limb, cut, (share) => -0.75 + 1.3 * (1 - share) ** 2);
-}
-
-/** Lines across a cut, bowed so that the limb looks round. */
-export function hoops(limb: Limb, cut: Cut, places: readonly number[]): string {
-  return places
-    .map((place) => {
-      const half = widthAt(cut, place) / 2;
-      const start = coordinates(...pointAt(limb, place, -half));
-      const bow = coordinates(...pointAt(limb, place + 0.04, 0));
-      return `M${start}Q${bow} ${coordinates(...pointAt(limb, place, half))}`;
-    })
-    .join('');
+  return fromInnerEdge(limb, cut, (place) => -1 + 4 * place * (1 - place) ** 2);
 }
 
 /** Moves shapes that hang down from 0, 0 to a place on the limb, and turns them along it. */

@@ -32,7 +32,7 @@ export type Paints = Readonly<typeof light>;
 // The deepest materials are lifted so that they do not sink into a dark page.
 const dark: Paints = {
   ...light,
-  hair: paint('#84503A', '#633929', '#AB7050'),
+  hair: paint('#7B4733', '#553022', '#A56A4B'),
   navy: paint('#4C73B8', '#35569A', '#7396D3'),
   moss: paint('#62995A', '#437547', '#8DB97B'),
   plum: paint('#A965A1', '#844980', '#C68BBC'),

@@ -1,18 +1,18 @@
 import type { Limb } from '@/features/advice/presentation/art/limb';
 import { transformed, type Shape } from '@/lib/drawing';
 
-// The figure stands on x = 0, with its chin at y = 118, its waist at 205 and its soles at 386.
+// The figure stands on x = 0, with its chin at y = 122, its waist at 205 and its soles at 386.
 // Every limb is drawn on the right of the picture, and mirrored to make a left one.
 
 export const ARMS = {
-  resting: { root: [30, 146], joint: [47, 189], tip: [55, 231] },
-  waving: { root: [30, 146], joint: [59, 190], tip: [80, 149] },
-  holding: { root: [30, 146], joint: [49, 199], tip: [79, 170] },
-  laidFlat: { root: [30, 146], joint: [54, 180], tip: [63, 220] },
+  resting: { root: [29, 148], joint: [48, 190], tip: [55, 231] },
+  waving: { root: [29, 148], joint: [61, 187], tip: [81, 148] },
+  holding: { root: [29, 148], joint: [52, 198], tip: [79, 171] },
+  laidFlat: { root: [29, 148], joint: [51, 182], tip: [58, 224] },
 } as const satisfies Record<string, Limb>;
 
-const STANDING_LEG: Limb = { root: [15, 226], joint: [17, 299], tip: [16, 367] };
-const EASED_LEG: Limb = { root: [14, 227], joint: [24, 299], tip: [35, 367] };
+export const STANDING_LEG: Limb = { root: [16, 226], joint: [17, 299], tip: [13, 367] };
+export const EASED_LEG: Limb = { root: [14, 227], joint: [28, 298], tip: [33, 367] };
 
 export function mirrored(shapes: readonly Shape[]): Shape[] {
   return transformed('scale(-1 1)', shapes);
