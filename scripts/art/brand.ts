@@ -8,7 +8,8 @@ type Layout = Readonly<{
   share: number;
   /** The colour of the mark's lines. */
   ink: string;
-  isOneColor?: boolean;
+  /** Android tints these icons, which would merge a fill with the lines round it. */
+  isLineOnly?: boolean;
   tile?: 'square' | 'rounded';
 }>;
 
@@ -21,20 +22,21 @@ const ADAPTIVE_SHARE = 0.5;
 const LAYOUTS: Readonly<Record<string, Layout>> = {
   'assets/icon.png': { size: 1024, share: 0.74, ink: light.page, tile: 'square' },
   'assets/adaptive-icon.png': { size: 1024, share: ADAPTIVE_SHARE, ink: light.page },
-  'assets/monochrome-icon.png': { size: 1024, share: ADAPTIVE_SHARE, ink: WHITE, isOneColor: true },
+  'assets/monochrome-icon.png': { size: 1024, share: ADAPTIVE_SHARE, ink: WHITE, isLineOnly: true },
   'assets/splash-light.png': { size: 1024, share: 0.8, ink: light.ink },
   'assets/splash-dark.png': { size: 1024, share: 0.8, ink: dark.ink },
-  'assets/notification-icon.png': { size: 96, share: 0.96, ink: WHITE, isOneColor: true },
+  'assets/notification-icon.png': { size: 96, share: 0.96, ink: WHITE, isLineOnly: true },
   'assets/favicon.png': { size: 96, share: 0.82, ink: light.page, tile: 'rounded' },
 };
 
-function layOut(mark: string, { size, share, ink, isOneColor, tile }: Layout): string {
-  const inked = mark.replaceAll(isOneColor ? /#[0-9A-F]{6}/g : light.ink, ink);
+function layOut(mark: string, { size, share, ink, isLineOnly, tile }: Layout): string {
+  const inked = mark.replace(light.ink, ink);
+  const art = isLineOnly ? inked.replace(/fill="#\w+"/g, 'fill="none"') : inked;
   const margin = 50 * (1 - share);
   const corner = tile === 'rounded' ? 22 : 0;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">
     <rect width="100" height="100" rx="${corner}" fill="${tile ? light.ink : 'none'}"/>
-    <g transform="translate(${margin} ${margin}) scale(${share})">${inked}</g>
+    <g transform="translate(${margin} ${margin}) scale(${share})">${art}</g>
   </svg>`;
 }
 
