@@ -1,7 +1,7 @@
 import type { Transport } from '@/features/forecast/data/http';
 import { openGateway } from '@/features/forecast/data/korea/gateway/gateway';
 import { kstDate } from '@/features/forecast/data/korea/kst';
-import { createAirLoader } from '@/features/forecast/data/korea/load-air';
+import { loadAir } from '@/features/forecast/data/korea/load-air';
 import { loadMidRange } from '@/features/forecast/data/korea/load-mid-range';
 import { loadShortRange } from '@/features/forecast/data/korea/load-short-range';
 import { overlay } from '@/features/forecast/data/korea/overlay';
@@ -10,7 +10,6 @@ import type { ForecastProvider } from '@/features/forecast/domain/forecast-provi
 
 /** KMA's short and mid range, with AirKorea's fine dust. Only the short range can fail a load. */
 export function createKoreaProvider(transport: Transport, serviceKey: string): ForecastProvider {
-  const loadAir = createAirLoader();
   return {
     source: 'korea',
     load: async (request) => {
@@ -28,7 +27,7 @@ export function createKoreaProvider(transport: Transport, serviceKey: string): F
         loadAir(context),
       ]);
       const receipt: Receipt = { ...short.receipt, ...mid.receipt, ...air.receipt };
-      return { ...overlay(short, mid), ...(air.reading && { air: air.reading }), receipt };
+      return { ...overlay(now, short, mid), ...(air.reading && { air: air.reading }), receipt };
     },
   };
 }

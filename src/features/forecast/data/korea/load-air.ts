@@ -1,10 +1,8 @@
 import { stationsFor } from '@/features/forecast/data/korea/airkorea/air-choice';
-import type { Station } from '@/features/forecast/data/korea/airkorea/air-reply';
 import {
   requestReading,
   requestStations,
 } from '@/features/forecast/data/korea/airkorea/air-request';
-import type { Gateway } from '@/features/forecast/data/korea/gateway/gateway';
 import type { LoadContext } from '@/features/forecast/data/korea/load-context';
 import { askIfDue, promptly } from '@/features/forecast/data/korea/rationing';
 import type { Receipt } from '@/features/forecast/data/korea/receipt';
@@ -21,29 +19,20 @@ const READY_AFTER = 20 * MINUTE;
 /** Stations open, close and are renamed. */
 const STATIONS_GOOD_FOR = 30 * DAY;
 
-export function createAirLoader(): (context: LoadContext) => Promise<Loaded> {
-  // The list is large. Once it has come, even too late for its own load, it serves every place.
-  let nationwide: Station[] | undefined;
-  async function allStations(gateway: Gateway): Promise<Station[]> {
-    nationwide ??= await requestStations(gateway);
-    return nationwide;
-  }
+export async function loadAir({ gateway, position, now, receipt }: LoadContext): Promise<Loaded> {
+  const list = await askIfDue(receipt.stationList, now - STATIONS_GOOD_FOR, now, async () => ({
+    issue: now,
+    stations: stationsFor(position, await promptly(requestStations(gateway))),
+  }));
+  const { stations } = list.answer ?? receipt;
+  const chosen = { stationList: list.mark, stations };
+  if (stations.length === 0) return { receipt: { ...chosen, air: receipt.air } };
 
-  return async ({ gateway, position, now, receipt }) => {
-    const list = await askIfDue(receipt.stationList, now - STATIONS_GOOD_FOR, now, async () => ({
-      issue: now,
-      stations: stationsFor(position, await promptly(allStations(gateway))),
-    }));
-    const { stations } = list.answer ?? receipt;
-    const chosen = { stationList: list.mark, stations };
-    if (stations.length === 0) return { receipt: { ...chosen, air: receipt.air } };
-
-    const hour = Math.floor((now - READY_AFTER) / HOUR) * HOUR;
-    const air = await askIfDue(receipt.air, hour, now, async () => {
-      const reading = await promptly(requestReading(gateway, stations, now));
-      // The quota is small, so stations that have nothing new are left until the next hour.
-      return { issue: Math.max(hour, reading?.time ?? hour), reading };
-    });
-    return { reading: air.answer?.reading, receipt: { ...chosen, air: air.mark } };
-  };
+  const hour = Math.floor((now - READY_AFTER) / HOUR) * HOUR;
+  const air = await askIfDue(receipt.air, hour, now, async () => {
+    const reading = await promptly(requestReading(gateway, stations, now));
+    // The quota is small, so stations that have nothing new are left until the next hour.
+    return { issue: Math.max(hour, reading?.time ?? hour), reading };
+  });
+  return { reading: air.answer?.reading, receipt: { ...chosen, air: air.mark } };
 }

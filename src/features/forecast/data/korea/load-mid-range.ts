@@ -26,7 +26,9 @@ export async function loadMidRange(
     ),
   ]);
   return {
-    days: overlay(temperature.answer, sky.answer).days.filter(({ date }) => date > shortRangeEnd),
+    days: overlay(now, temperature.answer, sky.answer).days.filter(
+      ({ date }) => date > shortRangeEnd,
+    ),
     receipt: { midTemperature: temperature.mark, midSky: sky.mark },
   };
 }

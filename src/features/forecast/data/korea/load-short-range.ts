@@ -68,13 +68,12 @@ export async function loadShortRange(
 
   // Where last night's issue comes only at a later try, it may fill gaps but replace nothing.
   const isHeldNewer = dayStart.answer && receipt.shortRange.issue > dayStart.answer.issue;
-  const earlier = overlay(dayStart.answer?.forecast, isHeldNewer ? held : undefined);
+  const earlier = overlay(now, dayStart.answer?.forecast, isHeldNewer ? held : undefined);
   const latest = newest.answer?.forecast;
-  const update = overlay(earlier, latest && withLeadIn(latest, overlay(held, earlier).hours));
-
-  const hasPresent = overlay(held, update).hours.some(
-    ({ time, spanHours }) => spanHours === 1 && time <= now && now < time + HOUR,
+  const update = overlay(
+    now,
+    earlier,
+    latest && withLeadIn(latest, overlay(now, held, earlier).hours),
   );
-  if (dayStart.failure && !hasPresent) throw dayStart.failure;
   return { ...update, receipt: { shortRange: newest.mark, dayStart: dayStart.mark } };
 }

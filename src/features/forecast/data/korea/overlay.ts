@@ -1,15 +1,14 @@
-import type { DayOutlook, Forecast, HourlyPoint } from '@/features/forecast/domain/forecast';
-import type { Instant, LocalDate } from '@/lib/time';
+import type { Forecast } from '@/features/forecast/domain/forecast';
+import { mergeForecast } from '@/features/forecast/domain/merge-forecast';
+import type { Instant } from '@/lib/time';
 
 export type Layer = Pick<Forecast, 'hours' | 'days'>;
 
-/** Joins issues, oldest first. A later one replaces whole hours, and single fields of a day. */
-export function overlay(...layers: (Partial<Layer> | undefined)[]): Layer {
-  const hours = new Map<Instant, HourlyPoint>();
-  const days = new Map<LocalDate, DayOutlook>();
+/** Joins issues, oldest first, as if each had come in a refresh of its own. */
+export function overlay(now: Instant, ...layers: (Partial<Layer> | undefined)[]): Layer {
+  let joined: Forecast | undefined;
   for (const layer of layers) {
-    layer?.hours?.forEach((hour) => hours.set(hour.time, hour));
-    layer?.days?.forEach((day) => days.set(day.date, { ...days.get(day.date), ...day }));
+    joined = mergeForecast(joined, { hours: [], days: [], receipt: null, ...layer }, 'korea', now);
   }
-  return { hours: [...hours.values()].sort((a, b) => a.time - b.time), days: [...days.values()] };
+  return { hours: joined?.hours ?? [], days: joined?.days ?? [] };
 }

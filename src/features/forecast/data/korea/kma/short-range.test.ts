@@ -73,13 +73,13 @@ test('the coded day has three-hour spans, no wind speeds and a chance in place o
 });
 
 test('missing steps leave rain unknown, and do not move the start of the codes', () => {
-  const stamps = ['12T18', '12T19', '12T22', '12T23', '13T00', '13T06', '13T09'];
+  const stamps = ['12T18', '12T19', '12T21', '12T22', '13T00', '13T06', '13T09'];
   const { hours } = read(Object.fromEntries(stamps.map((stamp) => [stamp, {}])));
   expect(hours.map(({ spanHours, windMs, precipMm }) => [spanHours, windMs, precipMm])).toEqual([
     [1, 1, 0],
     [1, 1, null],
     [1, 1, 0],
-    [1, 1, 0],
+    [1, 1, null],
     [3, 1, null],
     [3, null, 0],
   ]);

@@ -36,6 +36,14 @@ function stepCovering(steps: Steps, start: Instant, spanHours: number): Step {
   return steps.get(start + spanHours * HOUR) ?? {};
 }
 
+/** Only the spacing tells where amounts and speeds end and the last day's codes begin. */
+function endOfHourlySteps(steps: Steps): Instant {
+  const last = Math.max(...[...steps.keys()].filter((time) => steps.has(time - HOUR)));
+  // Rounded up, in case a step is missing just before the change.
+  const span = CODED_SPAN_HOURS * HOUR;
+  return Math.ceil(last / span) * span;
+}
+
 function pointAt(
   steps: Steps,
   time: Instant,
@@ -73,8 +81,7 @@ export function toShortRange(rows: readonly ShortRangeRow[], position: Position)
     steps.set(time, { ...steps.get(time), [category]: value });
   }
   const times = [...steps.keys()].sort((a, b) => a - b);
-  // Only the spacing tells where amounts and speeds end and the last day's codes begin.
-  const hourlyUntil = Math.max(...times.filter((time) => steps.has(time - HOUR)));
+  const hourlyUntil = endOfHourlySteps(steps);
   // The last step only closes the period before it. As a point it would stand for a whole day.
   const hours = times
     .slice(0, -1)
