@@ -58,3 +58,8 @@ export function instantAt(date: LocalDate, zone: string, hour: number, minute = 
   const showsWall = (time: Instant): boolean => time + offsetAt(zone, time) === wall;
   return [byOldOffset, byNewOffset].find(showsWall) ?? byOldOffset;
 }
+
+/** The last full hour by the zone's clocks, which in some zones is not a full hour in UTC. */
+export function startOfHour(time: Instant, zone: string): Instant {
+  return time - ((time + offsetAt(zone, time)) % HOUR);
+}

@@ -1,0 +1,17 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+
+import type { Connectivity } from '@/features/device/domain/device';
+
+// An unknown state counts as online; a failed request then says otherwise.
+function isOnline(state: NetInfoState): boolean {
+  return state.isConnected !== false;
+}
+
+export function createSystemConnectivity(): Connectivity {
+  // Left alone, NetInfo tests the connection by calling Google every minute.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    isOnline: async () => isOnline(await NetInfo.refresh()),
+    onChange: (listener) => NetInfo.addEventListener((state) => listener(isOnline(state))),
+  };
+}

@@ -1,0 +1,55 @@
+export const places = {
+  search: {
+    label: 'Search a town or city',
+    clear: 'Clear search',
+    hint: 'Type a name in English or the local language, such as Oslo, München or 서울.',
+    loading: 'Loading places',
+    tooShort: 'Type at least two letters.',
+    none: 'No place found',
+    noneHint: 'Check the spelling, or try a nearby town.',
+    tooLong: (limit: number) => `That is too long for a place name. Use up to ${limit} characters.`,
+    namesakes: 'More places share this name. Add a region or country to narrow it down.',
+    failed: 'The place list didn’t load.',
+    saved: 'Saved',
+  },
+  setup: {
+    counter: (step: number, total: number) => `Step ${step} of ${total}`,
+    place: {
+      title: 'Add your first place',
+      explanation: 'No account, no location access.',
+    },
+    hours: {
+      title: 'When are you usually out?',
+      explanation:
+        'Coatcheck dresses you for these hours only. You can change them for any one day.',
+    },
+    alert: {
+      title: 'Get your outfit each morning',
+      explanation: 'One short alert: what to wear, and whether it will rain.',
+      example: {
+        label: 'For example',
+        title: 'Rain from 2 PM · 3° warmer than yesterday',
+        body: 'Cardigan · Umbrella',
+      },
+      permission: 'Continue asks your phone to allow notifications.',
+    },
+    promise: 'What to wear, and whether to take an umbrella.',
+    keep: (place: string) => `Keep ${place}`,
+    continue: 'Continue',
+    skip: 'Skip alerts',
+  },
+  places: {
+    title: 'Places',
+    limit: (max: number) => `Up to ${max} places`,
+    limitHint: 'Delete one to add another.',
+    followed: 'Alerts and widgets',
+    followedHint: 'Alerts and widgets follow the first place.',
+    noForecast: 'No forecast yet',
+    moveUp: (place: string) => `Move ${place} up`,
+    moveDown: (place: string) => `Move ${place} down`,
+    delete: 'Delete',
+    confirm: (place: string) => `Delete ${place}?`,
+    confirmHint: 'Its forecast and today’s hours go with it. You can add it again at any time.',
+    deleteNamed: (place: string) => `Delete ${place}`,
+  },
+} as const;
