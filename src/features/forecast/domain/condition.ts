@@ -29,3 +29,7 @@ export function fallOf(condition: Condition | null): Fall {
   if (name.includes('snow')) return 'snow';
   return name.includes('sleet') ? 'sleet' : 'rain';
 }
+
+export function isWetCondition(condition: Condition | null): boolean {
+  return /rain|sleet|snow/i.test(condition ?? '');
+}

@@ -1,9 +1,17 @@
 import { toCelsius, toFahrenheit } from '@/lib/temperature';
 
+export const WIND_CHILL_UP_TO_C = 10;
+const CALM_MS = 1.3;
+const HEAT_INDEX_FROM_C = 27;
+
 /** Wind chill in the cold, the heat index in the heat, otherwise the air temperature. */
 export function feelsLike(tempC: number, windMs: number | null, humidity: number | null): number {
-  if (tempC <= 10 && windMs !== null && windMs > 1.3) return windChill(tempC, windMs * 3.6);
-  if (tempC >= 27 && humidity !== null) return toCelsius(heatIndex(toFahrenheit(tempC), humidity));
+  if (tempC <= WIND_CHILL_UP_TO_C && windMs !== null && windMs > CALM_MS) {
+    return windChill(tempC, windMs * 3.6);
+  }
+  if (tempC >= HEAT_INDEX_FROM_C && humidity !== null) {
+    return toCelsius(heatIndex(toFahrenheit(tempC), humidity));
+  }
   return tempC;
 }
 

@@ -1,0 +1,69 @@
+import type { Thunk, WithDevice } from '@/features/device/application/device-slice';
+import type { Clock } from '@/features/device/domain/device';
+import {
+  forecastChecked,
+  type WithForecasts,
+} from '@/features/forecast/application/forecast-slice';
+import {
+  refreshFailed,
+  refreshStarted,
+  type WithRequests,
+} from '@/features/forecast/application/requests-slice';
+import { chooseProvider, type ProviderAccess } from '@/features/forecast/data/choose-provider';
+import { ForecastFailure } from '@/features/forecast/domain/forecast-provider';
+import { isCacheFresh, mayTryAgain } from '@/features/forecast/domain/freshness';
+import { mergeForecast } from '@/features/forecast/domain/merge-forecast';
+import { presentReading } from '@/features/forecast/domain/timeline';
+import type { WithPlaces } from '@/features/places/application/places-slice';
+import type { Place } from '@/features/places/domain/place';
+
+export type ForecastServices = ProviderAccess & Readonly<{ clock: Clock }>;
+
+type State = WithDevice & WithPlaces & WithForecasts & WithRequests;
+type Refresh = Thunk<State, ForecastServices, Promise<void>>;
+
+// A saved place never changes, so the object itself identifies it.
+const inFlight = new WeakMap<Place, Promise<void>>();
+
+/**
+ * Checks a place's forecast if it is due; a manual refresh is always due. Overlapping calls share
+ * one request. Never rejects: a failure is recorded and leaves the held forecast alone.
+ */
+export function refreshForecast(place: Place, { isManual = false } = {}): Refresh {
+  return async (dispatch, getState, { clock }) => {
+    if (inFlight.has(place)) return inFlight.get(place);
+
+    const { device, forecasts, requests } = getState();
+    const now = clock.now();
+    const isDue = isManual || !isCacheFresh(forecasts.byPlace[place.id], now);
+    if (!isDue || !device.isOnline) return;
+    if (!mayTryAgain(requests[place.id]?.setback, now, isManual)) return;
+
+    const request = dispatch(check(place)).finally(() => inFlight.delete(place));
+    inFlight.set(place, request);
+    return request;
+  };
+}
+
+function check(place: Place): Refresh {
+  return async (dispatch, getState, services) => {
+    const placeId = place.id;
+    const isStillSaved = (): boolean => getState().places.saved.some(({ id }) => id === placeId);
+    const provider = chooseProvider(place, services);
+    const held = getState().forecasts.byPlace[placeId];
+    const now = services.clock.now();
+
+    dispatch(refreshStarted(placeId));
+    try {
+      const ownHeld = held?.source === provider.source ? held : undefined;
+      const update = await provider.load({ position: place, now, held: ownHeld });
+      const forecast = mergeForecast(held, update, provider.source, now);
+      if (!presentReading(forecast.hours, now)) throw new ForecastFailure('unreadable');
+      if (isStillSaved()) dispatch(forecastChecked({ placeId, forecast }));
+    } catch (error) {
+      const { kind, retryAt } =
+        error instanceof ForecastFailure ? error : new ForecastFailure('unreadable');
+      if (isStillSaved()) dispatch(refreshFailed({ placeId, kind, retryAt, at: now }));
+    }
+  };
+}
