@@ -1,0 +1,26 @@
+import { advise } from '@/features/advice/domain/advise';
+import type { Day, Followed } from '@/features/advice/domain/situation';
+import { wordAdvice } from '@/features/advice/domain/wording';
+import { trustedUntil } from '@/features/forecast/domain/freshness';
+import type { Instant } from '@/lib/time';
+import { copy } from '@/localization/copy';
+import { dotted } from '@/localization/format';
+
+type AlertText = Readonly<{ title: string; body: string }>;
+
+/** What Home would say at the moment the alert fires, if the forecast can be trusted by then. */
+export function alertText(followed: Followed, day: Day, fireAt: Instant): AlertText {
+  const { place, situation, isOneOfSeveral } = followed;
+  const advice =
+    situation && fireAt < trustedUntil(situation.forecast)
+      ? advise(situation, day, fireAt)
+      : undefined;
+  const words = situation && advice && wordAdvice(advice, situation);
+  const title = dotted(words?.rain, words?.comparison?.text) || copy.alerts.titles[day];
+  return {
+    title: isOneOfSeveral ? `${place.name}: ${title}` : title,
+    body: words
+      ? dotted(words.outfit, ...words.bring.map((line) => line.title))
+      : copy.alerts.fallbacks[day],
+  };
+}
