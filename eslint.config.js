@@ -47,7 +47,11 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/generated', '.cache', 'android', 'ios']),
   expo,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': {
+        typescript: { extensions: ['.ts', '.tsx', '.ios.ts', '.d.ts', '.js', '.json'] },
+      },
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...oneWay, releaseOnly] }],

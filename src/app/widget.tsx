@@ -1,0 +1,1 @@
+export { WidgetLanding as default } from '@/screens/home/widget-landing';

@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
+
+import { AppRoot } from '@/shell/app-root';
+import { loadFonts } from '@/shell/load-fonts';
+import { createStoreOpener, type StoreOpener } from '@/shell/store-opener';
+import type { Services } from '@/store/services';
+
+/** Starts the app on these services. `Frame` goes around the screens, and can use the store. */
+export function launch(
+  services: Services,
+  Frame: ComponentType<PropsWithChildren> = Fragment,
+): StoreOpener {
+  const open = createStoreOpener(services);
+  const openScreens: StoreOpener = async (acceptsLoss) => {
+    const fonts = loadFonts();
+    return open(acceptsLoss).finally(() => fonts);
+  };
+  void SplashScreen.preventAutoHideAsync();
+  registerRootComponent(() => <AppRoot services={services} open={openScreens} Frame={Frame} />);
+  return open;
+}
