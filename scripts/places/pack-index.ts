@@ -46,6 +46,11 @@ function packNames({ name = '', hangulTitle }: NameRow): string {
   return packSpelling(name) + (hangulTitle ? FIELD_SEPARATOR + hangulTitle : '');
 }
 
+function packArea(area: string): string {
+  const [country, zone, region, ...regionNames] = area.split(FIELD_SEPARATOR);
+  return [country, zone, region, qualifierTerms(regionNames)].join(FIELD_SEPARATOR);
+}
+
 function packCountries(rows: readonly NameRow[]): PlaceIndex['countries'] {
   const codes = [...new Set(rows.map(({ town }) => town.country))].sort();
   return Object.fromEntries(
@@ -66,7 +71,7 @@ export function packIndex(nameRows: readonly NameRow[]): PlaceIndex {
   const facts = rows.map(({ town, isOwn }) => {
     if (!isOwn) return packNumber(ownRows.get(town)!);
     const zone = numberIn(timeZones, town.timeZone);
-    const area = [town.country, zone, town.region, qualifierTerms(town.regionNames)];
+    const area = [town.country, zone, town.region, ...town.regionNames];
     return claimPosition(positions, town) + packNumber(numberIn(areas, area.join(FIELD_SEPARATOR)));
   });
   const keys = rows.map(({ key }) => key);
@@ -75,8 +80,8 @@ export function packIndex(nameRows: readonly NameRow[]): PlaceIndex {
     keys: inBlocks(keys, ' ').map((block) => ` ${block} `),
     facts: inBlocks(facts, ROW_SEPARATOR),
     spellings: inBlocks(rows.map(packNames), ROW_SEPARATOR),
-    weights: rows.map(({ weight }) => DIGITS.charAt(weight)).join(''),
-    areas: [...areas.keys()],
+    weights: rows.map(({ weight }) => DIGITS.charAt(Math.max(0, weight))).join(''),
+    areas: [...areas.keys()].map(packArea),
     countries: packCountries(rows),
     timeZones: [...timeZones.keys()],
   };

@@ -1,3 +1,4 @@
+import { hasHangul } from '@/features/places/domain/search/fold';
 import {
   byWeight,
   hasKey,
@@ -8,7 +9,7 @@ import {
 } from '@/features/places/domain/search/key-lookup';
 import type { PlaceIndex } from '@/features/places/domain/search/place-index';
 import { fitQualifier, type QualifierFit } from '@/features/places/domain/search/qualifier';
-import { areaOf, placeAt } from '@/features/places/domain/search/read-row';
+import { areaOf, placeAt, weightAt } from '@/features/places/domain/search/read-row';
 import type { Reading } from '@/features/places/domain/search/readings';
 
 export type Candidate = Readonly<{
@@ -26,12 +27,11 @@ const PLACES_PER_LOOKUP = 8;
 // A short prefix has thousands of rows, of which a qualifier may fit none.
 const MAX_PREFIX_ROWS = 40;
 
-const PARTIAL_QUALIFIER_PENALTY = 12;
+const PARTIAL_QUALIFIER_PENALTY = 24;
 // The longer a name, the less likely that it is typed on the way to another.
 const WHOLE_NAME_BONUS_PER_LETTER = 4;
 const MAX_WHOLE_NAME_BONUS = 20;
-// Other names weigh less so that they don't crowd prefixes. Typed in full, they get some back.
-const WHOLE_OTHER_NAME_BONUS = 5;
+const MAX_WEIGHT_REGAINED = 13;
 
 function collect(
   index: PlaceIndex,
@@ -55,15 +55,24 @@ function collect(
   return [...found.values()];
 }
 
+/**
+ * Other names weigh little, so that they don't crowd prefixes; typed in full, they come closer to
+ * the place's own name. Hangul names stay as they are, which keeps Korea before the world.
+ */
+function weightRegained(index: PlaceIndex, { place, matched, weight }: Candidate): number {
+  if (hasHangul(matched)) return 0;
+  return Math.max(0, Math.min(MAX_WEIGHT_REGAINED, weightAt(index, place) - weight));
+}
+
 /** The largest places that have exactly this name. */
 export function findNamed(index: PlaceIndex, reading: Reading, minWeight = 0): Candidate[] {
   const { name } = reading;
   if (!hasKey(index, name)) return [];
   const bonus = Math.min(MAX_WHOLE_NAME_BONUS, WHOLE_NAME_BONUS_PER_LETTER * name.length);
-  return collect(index, reading, rowsNamed(index, name), minWeight, Infinity).map((found) => ({
-    ...found,
-    score: found.score + bonus + (found.row === found.place ? 0 : WHOLE_OTHER_NAME_BONUS),
-  }));
+  return collect(index, reading, rowsNamed(index, name), minWeight, Infinity).map((found) => {
+    const regained = weightRegained(index, found);
+    return { ...found, weight: found.weight + regained, score: found.score + regained + bonus };
+  });
 }
 
 /** The largest places with a longer name that starts this way. */

@@ -22,7 +22,7 @@ export function markText(text: string, matched: string): MarkedText {
   return { text };
 }
 
-/** For text that was typed another way ("st lou", "koel"): marks all but the letters left to type. */
+/** For text typed another way ("st lou", "koel"): marks all but the letters left to type. */
 export function markAllBut(text: string, lettersLeft: number): MarkedText {
   const letters = Array.from(text, fold);
   return markLetters(text, letters, 0, Math.max(1, letters.join('').length - lettersLeft));

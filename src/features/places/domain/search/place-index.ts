@@ -5,7 +5,7 @@
 export type PlaceIndex = Readonly<{
   /** Blocks of folded names, with a space before and after each name. */
   keys: readonly string[];
-  /** Blocks of numbers: latitude, longitude and area on a place's own row, else that row's number. */
+  /** Blocks of numbers. A place's own row has latitude, longitude and area; others point to it. */
   facts: readonly string[];
   /** Blocks of packed names as they are shown, each with its Hangul title if it has one. */
   spellings: readonly string[];

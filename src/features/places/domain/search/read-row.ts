@@ -1,6 +1,7 @@
 import type { Position } from '@/features/places/domain/place';
 import { keyAt } from '@/features/places/domain/search/key-lookup';
 import {
+  DIGITS,
   FIELD_SEPARATOR,
   NUMBER_WIDTH,
   ROW_SEPARATOR,
@@ -31,6 +32,10 @@ function cellAt(column: readonly string[], row: number): string {
 export function placeAt(index: PlaceIndex, row: number): number {
   const facts = cellAt(index.facts, row);
   return facts.length === NUMBER_WIDTH ? unpackNumber(facts, 0) : row;
+}
+
+export function weightAt(index: PlaceIndex, row: number): number {
+  return DIGITS.indexOf(index.weights.charAt(row));
 }
 
 export function spellingAt(index: PlaceIndex, row: number): Spelling {

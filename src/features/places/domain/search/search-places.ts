@@ -7,9 +7,8 @@ import { describeMatch } from '@/features/places/domain/search/describe-match';
 import { foldWords } from '@/features/places/domain/search/fold';
 import { keyAt, rowsNamed } from '@/features/places/domain/search/key-lookup';
 import type { PlaceIndex } from '@/features/places/domain/search/place-index';
-import { rankPlaces } from '@/features/places/domain/search/rank-places';
+import { MAX_MATCHES, rankPlaces } from '@/features/places/domain/search/rank-places';
 
-const MAX_MATCHES = 5;
 /** Counted after folding, so one Hangul syllable is enough. */
 const MIN_LETTERS = 2;
 

@@ -1,6 +1,3 @@
-import { hasPrefix } from '@/features/places/domain/search/key-lookup';
-import type { PlaceIndex } from '@/features/places/domain/search/place-index';
-
 const KEYBOARDS = [
   'abcdefghijklmnopqrstuvwxyz',
   'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎㅏㅐㅑㅒㅓㅔㅕㅖㅗㅛㅜㅠㅡㅣ',
@@ -9,15 +6,15 @@ const KEYBOARDS = [
 ].map((letters) => [...letters]);
 
 /** The names and starts of names that are one extra, swapped, missing or wrong letter away. */
-export function correctionsOf(index: PlaceIndex, typed: string): string[] {
+export function correctionsOf(typed: string, startsAName: (text: string) => boolean): string[] {
   const letters = KEYBOARDS.find((keys) => keys.some((letter) => typed.includes(letter))) ?? [];
   const corrections = new Set<string>();
   const consider = (text: string): void => {
-    if (text !== typed && hasPrefix(index, text)) corrections.add(text);
+    if (text !== typed && startsAName(text)) corrections.add(text);
   };
 
   // What comes before the typo is right, so the typo is no later than the first dead end.
-  for (let at = 0; at <= typed.length && hasPrefix(index, typed.slice(0, at)); at += 1) {
+  for (let at = 0; at <= typed.length && startsAName(typed.slice(0, at)); at += 1) {
     const before = typed.slice(0, at);
     const suspect = typed.charAt(at);
     const after = typed.slice(at + 1);
