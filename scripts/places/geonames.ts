@@ -40,11 +40,12 @@ export type GeoName = Listed &
 function readDump(): GeoName[] {
   const lines = readFileSync(DUMP, 'utf8').trim().split('\n');
   return lines.map((line) => {
-    const cells = line.normalize('NFC').split('\t');
+    const cells = line.split('\t');
+    const name = cells[1]!.normalize('NFC');
     return {
-      name: cells[1]!,
-      formerName: cells[1]!,
-      alternates: cells[3] ? cells[3].split(',') : [],
+      name,
+      formerName: name,
+      alternates: cells[3] ? cells[3].normalize('NFC').split(',') : [],
       lat: Number(cells[4]),
       lon: Number(cells[5]),
       feature: cells[7]!,

@@ -35,6 +35,10 @@ function foldCharacter(character: string): string {
   return folded;
 }
 
+function foldKeepingSpaces(text: string): string {
+  return text.toLowerCase().replace(NOT_PLAIN, foldCharacter);
+}
+
 export function hasHangul(text: string): boolean {
   return HANGUL.test(text);
 }
@@ -44,10 +48,10 @@ export function hasHangul(text: string): boolean {
  * keystrokes, which makes a syllable that is still being composed an ordinary prefix.
  */
 export function foldWords(text: string): string[] {
-  return text.toLowerCase().replace(NOT_PLAIN, foldCharacter).split(' ').filter(Boolean);
+  return foldKeepingSpaces(text).split(' ').filter(Boolean);
 }
 
 /** The form in which names and queries are compared. It has no spaces, so they never matter. */
 export function fold(text: string): string {
-  return foldWords(text).join('');
+  return foldKeepingSpaces(text).replaceAll(' ', '');
 }
