@@ -9,10 +9,25 @@ const untranspiled = [
   'immer',
 ];
 
+function project(displayName, preset, testMatch) {
+  return {
+    displayName,
+    preset,
+    testMatch,
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+  };
+}
+
 module.exports = {
-  preset: 'jest-expo',
-  testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.{ts,tsx}'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+  // Generous, because the first test in a file also pays for compiling what it loads.
+  testTimeout: 120_000,
+  projects: [
+    project('logic', 'jest-expo', ['<rootDir>/{src,dev,scripts}/**/*.test.{ts,tsx}']),
+    ...['ios', 'android'].map((os) =>
+      project(os, `jest-expo/${os}`, [`<rootDir>/test/phone/{both,${os}}/*.test.{ts,tsx}`]),
+    ),
+    project('release', 'jest-expo/node', ['<rootDir>/test/release/*.test.ts']),
+  ],
 };

@@ -8,6 +8,7 @@ import type { AppStore } from '@/store/open-store';
 
 import { controls, isLive } from '../controls';
 import { useObserved } from '../observable';
+import { alertTray } from '../stand-ins/alerts';
 import { OptionRow } from './option-row';
 import { SampleControls } from './sample-controls';
 import { WidgetPreviews } from './widget-previews';
@@ -23,6 +24,7 @@ export function DevPanel({
   onClose,
 }: Readonly<{ store: AppStore; onClose: () => void }>): ReactElement {
   const { permission, adOutcome } = useObserved(controls);
+  const { pendingCount } = useObserved(alertTray);
   const { refresh } = createUnattendedApp(async () => store);
   return (
     <Sheet title="Dev panel" onClose={onClose}>
@@ -35,6 +37,7 @@ export function DevPanel({
       />
       <SwitchRow
         title="Deny notifications"
+        caption={`${pendingCount} alerts scheduled`}
         isOn={permission === 'denied'}
         onChange={(isOn) => controls.set({ permission: isOn ? 'denied' : 'granted' })}
       />

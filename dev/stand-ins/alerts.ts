@@ -5,13 +5,18 @@ import { MINUTE } from '@/lib/time';
 import { controls, isLive } from '../controls';
 import { observable } from '../observable';
 
-type Tray = { shown?: PlannedAlert; onTap?: (alert: PlannedAlert) => void };
+type Tray = { pendingCount: number; shown?: PlannedAlert; onTap?: (alert: PlannedAlert) => void };
 
-export const alertTray = observable<Tray>({});
+export const alertTray = observable<Tray>({ pendingCount: 0 });
 
 /** Records alerts, and puts one in the tray when the clock reaches it. */
 export function createRecordingScheduler(clock: Clock): AlertScheduler {
   const pending = new Map<string, PlannedAlert>();
+
+  async function cancel(id: string): Promise<void> {
+    pending.delete(id);
+    alertTray.set({ pendingCount: pending.size });
+  }
 
   clock.onTick(() => {
     const now = clock.now();
@@ -19,14 +24,17 @@ export function createRecordingScheduler(clock: Clock): AlertScheduler {
     const isTimePassing = isLive || controls.get().clockSetTo !== null;
     const due = [...pending.values()].filter(({ fireAt }) => fireAt <= now);
     for (const alert of due.sort((a, b) => a.fireAt - b.fireAt)) {
-      pending.delete(alert.id);
+      void cancel(alert.id);
       if (isTimePassing || now - alert.fireAt < MINUTE) alertTray.set({ shown: alert });
     }
   });
 
   return {
-    schedule: async (alert) => void pending.set(alert.id, alert),
-    cancel: async (id) => void pending.delete(id),
+    async schedule(alert) {
+      pending.set(alert.id, alert);
+      alertTray.set({ pendingCount: pending.size });
+    },
+    cancel,
     scheduled: async () => [...pending.values()],
     permissionStatus: async () => controls.get().permission,
     async requestPermission() {

@@ -26,7 +26,8 @@ type SampleDay = Readonly<{
 const days = {
   rain: {
     label: 'Rain at 3 PM',
-    temps: { 0: 8, 5: 7, 8: 9.4, 14: 12, 19: 9.6, 24: 8 },
+    temps: { 0: 8, 5: 7, 8: 10, 14: 13, 19: 10, 24: 8 },
+    windMs: 2.8,
     rain: { 15: 0.5, 16: 1.4, 17: 0.6 },
     yesterday: 7,
   },
@@ -69,8 +70,8 @@ const days = {
   },
   heat: {
     label: 'Heat',
-    temps: { 0: 27, 5: 26, 8: 30, 14: 35, 19: 31, 24: 27 },
-    humidity: 68,
+    temps: { 0: 27, 5: 26, 8: 30, 14: 33, 19: 31, 24: 27 },
+    humidity: 58,
     sky: 'clear',
     yesterday: -2,
   },

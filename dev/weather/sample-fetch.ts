@@ -15,6 +15,8 @@ export function chosenWeatherIn(zone: string): (time: Instant) => SampleHour {
 
 /** Answers the app's real clients, so that their requests and parsers always run. */
 export const sampleFetch: Fetch = async (address) => {
+  // Lets the benchmark count requests, since these never reach the network.
+  performance.mark('weather-request');
   if (controls.get().isOffline) throw new TypeError('Network request failed');
   const url = new URL(address);
   const now = sampleClock.now();

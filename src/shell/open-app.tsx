@@ -3,11 +3,10 @@ import { useEffect, type ComponentType, type PropsWithChildren, type ReactElemen
 
 import { UnsavedNotice } from '@/screens/trouble/unsaved-notice';
 import { followDevice } from '@/shell/follow-device';
+import { routeFiles } from '@/shell/route-files';
 import { ThemedColumn } from '@/shell/themed-column';
 import { useAppSelector, useServices } from '@/store/hooks';
 import type { AppStore } from '@/store/open-store';
-
-const routeFiles = require.context('../app');
 
 type Props = Readonly<{ store: AppStore; Frame: ComponentType<PropsWithChildren> }>;
 

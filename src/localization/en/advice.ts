@@ -34,6 +34,7 @@ export const advice = {
     feelsLike: (degrees: string) => `Feels like ${degrees}`,
     feelsLikeBy: (degrees: string, time: string) => `Feels like ${degrees} by ${time}`,
     causes: { wind: 'in the wind', humidity: 'with the humidity', dryAir: 'in the dry air' },
+    sensitivities: { cold: 'you run cold', hot: 'you run hot' },
     headOutAt: (time: string) => `Wear at ${time}`,
     from: (time: string) => `From ${time}`,
     rightNow: 'Right now',

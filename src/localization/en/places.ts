@@ -24,8 +24,8 @@ export const places = {
         'Coatcheck dresses you for these hours only. You can change them for any one day.',
     },
     alert: {
-      title: 'Get your outfit each morning',
-      explanation: 'One short alert: what to wear, and whether it will rain.',
+      title: 'Want a morning alert?',
+      explanation: 'It says what to wear, and if it will rain.',
       example: {
         label: 'For example',
         title: 'Rain from 2 PM · 3° warmer than yesterday',

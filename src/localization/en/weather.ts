@@ -4,6 +4,7 @@ export const weather = {
     tomorrow: 'Tomorrow',
     now: 'Now',
     midnight: 'Midnight',
+    at: (what: string, time: string) => `${what} at ${time}`,
     am: 'AM',
     pm: 'PM',
     weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],

@@ -17,6 +17,7 @@ const TREND_TONES = { warmer: 'warmth', colder: 'rain', same: 'inkSoft' } as con
 
 export function Hero({ content }: Readonly<{ content: HomeContent }>): ReactElement {
   const { advice, caption, condition, range } = content;
+  const [feelsLike, cause] = content.feelsLike;
   const characterOn = useAppSelector((state) => state.settings.characterOn);
   const height = useIsNarrow() ? 164 : 208;
   return (
@@ -53,7 +54,8 @@ export function Hero({ content }: Readonly<{ content: HomeContent }>): ReactElem
           <GarmentIcon testID="outfit-icon" level={advice.level} size={height * 0.68} />
         )}
         <Type testID="feels-like" as="smallStrong" isCentred>
-          {content.feelsLike}
+          {feelsLike}
+          {cause ? <Type as="small" tone="inkSoft">{`\n${cause}`}</Type> : null}
         </Type>
       </View>
     </View>

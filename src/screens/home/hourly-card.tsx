@@ -2,23 +2,26 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Rule } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { layout } from '@/components/ui/layout';
 import { Type } from '@/components/ui/type';
 import type { Day } from '@/features/advice/domain/situation';
 import { ConditionIcon } from '@/features/forecast/presentation/condition-icon';
 import { copy } from '@/localization/copy';
 import { spoken } from '@/localization/format';
 import type { HourColumn } from '@/screens/home/content/hour-columns';
-import { CHART_HEIGHT, ChartLegend, HourlyChart } from '@/screens/home/hourly-chart';
+import { CHART_HEIGHT, HourlyChart } from '@/screens/home/hourly-chart';
 import { space, typeScale } from '@/theme/metrics';
 import { usePalette } from '@/theme/scheme-context';
 
-const HOUR_WIDTH = 52;
-const HALF_HOUR_ZONE_WIDTH = 62;
+const HOUR_WIDTH = 45;
+const HALF_HOUR_ZONE_WIDTH = 60;
 const ICON_SIZE = 28;
 
 type Props = Readonly<{ day: Day; hours: readonly HourColumn[] }>;
 
 export function HourlyCard({ day, hours }: Props): ReactElement {
+  const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const hasMinutes = hours.some(({ time }) => time.includes(':'));
   const width = (hasMinutes ? HALF_HOUR_ZONE_WIDTH : HOUR_WIDTH) * Math.max(1, fontScale);
@@ -32,27 +35,61 @@ export function HourlyCard({ day, hours }: Props): ReactElement {
 
   return (
     <Card isFlush>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        role="list"
-        aria-label={copy.home.hourly}
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-      >
-        {hours.map((hour, index) => (
-          <Column key={index} hour={hour} width={width} />
-        ))}
-        <View
-          aria-hidden
-          style={[styles.chart, { bottom: space.m + typeScale.fine.lineHeight * fontScale }]}
+      <View style={styles.table}>
+        <RowLabels />
+        <ScrollView
+          ref={scroller}
+          horizontal
+          role="list"
+          aria-label={copy.home.hourly}
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
         >
-          <HourlyChart points={hours.map(({ point }) => point)} hourWidth={width} />
-        </View>
-      </ScrollView>
+          {hours.map((hour, index) => (
+            <Column key={index} hour={hour} width={width} />
+          ))}
+          <View
+            aria-hidden
+            style={[styles.chart, { bottom: space.m + typeScale.fine.lineHeight * fontScale }]}
+          >
+            <HourlyChart points={hours.map(({ point }) => point)} hourWidth={width} />
+          </View>
+        </ScrollView>
+      </View>
       <Rule />
-      <ChartLegend />
+      <View aria-hidden style={[layout.tightRow, styles.key]}>
+        <View
+          style={[
+            styles.swatch,
+            { backgroundColor: palette.accentWash, borderColor: palette.outline },
+          ]}
+        />
+        <Type as="fine" tone="inkSoft">
+          {copy.home.shaded}
+        </Type>
+      </View>
     </Card>
+  );
+}
+
+/** Stacked from the bottom with the columns' own line heights, so the rows line up. */
+function RowLabels(): ReactElement {
+  const { temp, feels, rain } = copy.home.rows;
+  return (
+    <View aria-hidden style={[styles.column, styles.labels, { borderColor: usePalette().line }]}>
+      <Type as="fine" tone="warmth" style={styles.tempLabel}>
+        {temp}
+      </Type>
+      <Type as="fine" tone="inkSoft" style={styles.feelsLabel}>
+        {feels}
+      </Type>
+      <View style={styles.rainIcon}>
+        <Icon name="droplet" size={16} tone="rain" />
+      </View>
+      <Type as="fine" tone="rain">
+        {rain}
+      </Type>
+    </View>
   );
 }
 
@@ -95,6 +132,13 @@ function Column({ hour, width }: Readonly<{ hour: HourColumn; width: number }>):
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', paddingVertical: space.m },
+  table: { flexDirection: 'row' },
+  labels: { justifyContent: 'flex-end', paddingHorizontal: 10, borderRightWidth: 1 },
+  tempLabel: { lineHeight: typeScale.strong.lineHeight },
+  feelsLabel: { lineHeight: typeScale.small.lineHeight },
+  rainIcon: { height: CHART_HEIGHT, justifyContent: 'flex-end' },
+  key: { paddingHorizontal: space.l, paddingVertical: 10 },
+  swatch: { width: 12, height: 12, borderWidth: 1, borderRadius: 3 },
   icon: { height: ICON_SIZE, marginVertical: space.xs },
   // The chart lies over this gap, across all the columns.
   rain: { marginTop: CHART_HEIGHT },

@@ -13,6 +13,10 @@ import { space } from '@/theme/metrics';
 
 type Props = Readonly<{ place: Place; content: HomeContent }>;
 
+function unbroken(item: string): string {
+  return item.replaceAll(' ', '\u00A0');
+}
+
 export function OutfitCard({ place, content }: Props): ReactElement {
   const { when, outfit, items, reason, notes, summary } = content.advice;
   return (
@@ -28,7 +32,7 @@ export function OutfitCard({ place, content }: Props): ReactElement {
           <Type as="heading" heading={1}>
             {outfit}
           </Type>
-          <Type>{dotted(...items)}</Type>
+          <Type>{dotted(...items.map(unbroken))}</Type>
           <Type as="small" tone="inkSoft">
             {reason}
           </Type>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Type } from '@/components/ui/type';
 import { switchAlert } from '@/features/alerts/application/permission-slice';
 import { copy } from '@/localization/copy';
 import { StepFrame } from '@/screens/onboarding/step-frame';
+import { StepPicture } from '@/screens/onboarding/step-picture';
 import { AlertTimeFields } from '@/screens/settings/alert-time-fields';
 import { AlertPreview } from '@/screens/settings/alert-preview';
 import { useAppDispatch } from '@/store/hooks';
@@ -26,7 +26,7 @@ export function AlertStep({ onBack, onDone }: Props): ReactElement {
       number={3}
       title={title}
       explanation={explanation}
-      actions={{ onBack, onContinue: turnOn }}
+      actions={{ onBack, onContinue: turnOn, onSkip: onDone }}
     >
       <Card>
         <AlertTimeFields />
@@ -35,7 +35,7 @@ export function AlertStep({ onBack, onDone }: Props): ReactElement {
       <Type as="small" tone="inkSoft" isCentred>
         {permission}
       </Type>
-      <Button testID="setup-skip" label={copy.setup.skip} look="quiet" onPress={onDone} />
+      <StepPicture level={5} hasUmbrella />
     </StepFrame>
   );
 }

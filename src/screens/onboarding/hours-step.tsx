@@ -6,6 +6,7 @@ import { isValidOutHours, type OutHours } from '@/features/settings/domain/out-h
 import { usualOutHours } from '@/features/settings/domain/settings';
 import { copy } from '@/localization/copy';
 import { StepFrame } from '@/screens/onboarding/step-frame';
+import { StepPicture } from '@/screens/onboarding/step-picture';
 import { DayBar } from '@/screens/out-hours/day-bar';
 import { HoursFields } from '@/screens/out-hours/hours-fields';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -31,6 +32,7 @@ export function HoursStep({ onBack, onDone }: Props): ReactElement {
         <HoursFields hours={draft} onChange={change} />
         <DayBar hours={draft} />
       </Card>
+      <StepPicture level={4} />
     </StepFrame>
   );
 }

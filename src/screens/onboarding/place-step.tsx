@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { useIsNarrow } from '@/components/ui/layout';
 import { Type } from '@/components/ui/type';
-import { Character } from '@/features/advice/presentation/character';
 import { saveOnlyMatch } from '@/features/places/application/save-match';
 import type { PlaceMatch } from '@/features/places/domain/search-outcome';
 import { copy } from '@/localization/copy';
 import { StepFrame } from '@/screens/onboarding/step-frame';
+import { StepPicture } from '@/screens/onboarding/step-picture';
 import { PlaceSearch } from '@/screens/places/place-search';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { space } from '@/theme/metrics';
 
 export function PlaceStep({ onDone }: Readonly<{ onDone: () => void }>): ReactElement {
   const dispatch = useAppDispatch();
@@ -34,25 +31,13 @@ export function PlaceStep({ onDone }: Readonly<{ onDone: () => void }>): ReactEl
             {copy.search.hint}
           </Type>
         )}
-        <Welcome />
+        <StepPicture level={3} hasUmbrella>
+          <Type as="subheading">{copy.appName}</Type>
+          <Type tone="inkSoft" isCentred>
+            {copy.setup.promise}
+          </Type>
+        </StepPicture>
       </PlaceSearch>
     </StepFrame>
   );
 }
-
-function Welcome(): ReactElement {
-  const height = useIsNarrow() ? 170 : 260;
-  return (
-    <View style={styles.welcome}>
-      <Character level={3} hasUmbrella height={height} />
-      <Type as="subheading">{copy.appName}</Type>
-      <Type tone="inkSoft" isCentred>
-        {copy.setup.promise}
-      </Type>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
-});

@@ -12,7 +12,12 @@ import { usePalette } from '@/theme/scheme-context';
 
 const STEPS = [1, 2, 3];
 
-type Actions = Readonly<{ onBack: () => void; onContinue: () => void; canContinue?: boolean }>;
+type Actions = Readonly<{
+  onBack: () => void;
+  onContinue: () => void;
+  canContinue?: boolean;
+  onSkip?: () => void;
+}>;
 
 type Props = PropsWithChildren<
   Readonly<{ number?: number; title: string; explanation: string; actions?: Actions }>
@@ -51,7 +56,7 @@ function Counter({ number }: Readonly<{ number: number }>): ReactElement {
   );
 }
 
-function StepActions({ onBack, onContinue, canContinue = true }: Actions): ReactElement {
+function StepActions({ onBack, onContinue, canContinue = true, onSkip }: Actions): ReactElement {
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -62,15 +67,20 @@ function StepActions({ onBack, onContinue, canContinue = true }: Actions): React
   }, [onBack]);
 
   return (
-    <View style={[layout.row, styles.actions, { paddingHorizontal: useGutter() }]}>
-      <Button label={copy.actions.back} look="quiet" onPress={onBack} />
-      <Button
-        testID="setup-continue"
-        label={copy.setup.continue}
-        disabled={!canContinue}
-        onPress={onContinue}
-        style={layout.fill}
-      />
+    <View style={[styles.actions, { paddingHorizontal: useGutter() }]}>
+      {onSkip && (
+        <Button testID="setup-skip" label={copy.setup.skip} look="quiet" onPress={onSkip} />
+      )}
+      <View style={layout.row}>
+        <Button label={copy.actions.back} look="quiet" onPress={onBack} />
+        <Button
+          testID="setup-continue"
+          label={copy.setup.continue}
+          disabled={!canContinue}
+          onPress={onContinue}
+          style={layout.fill}
+        />
+      </View>
     </View>
   );
 }
@@ -79,5 +89,5 @@ const styles = StyleSheet.create({
   intro: { gap: space.xs, paddingTop: space.l, paddingBottom: space.xs },
   title: { outlineStyle: 'solid', outlineWidth: 0 },
   dash: { width: space.xl, height: space.xs, borderRadius: corner.round },
-  actions: { paddingTop: space.s, paddingBottom: space.l },
+  actions: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.l },
 });

@@ -21,12 +21,12 @@ import { space } from '@/theme/metrics';
 type Props = Readonly<{ place: Place; index: number; count: number; onDelete: () => void }>;
 
 export function PlaceCard({ place, index, count, onDelete }: Props): ReactElement {
-  const { id, name } = place;
+  const { id, name, region } = place;
   const dispatch = useAppDispatch();
   const { now, phoneZone } = useAppSelector((state) => state.device.time);
   const situation = useAppSelector((state) => selectSituation(state, place));
   const present = situation && presentMoment(situation, now);
-  const whereabouts = dotted(place.region, formatLocalTime(now, place.timeZone, phoneZone));
+  const localTime = formatLocalTime(now, place.timeZone, phoneZone);
 
   function open(): void {
     dispatch(placeOpened(id));
@@ -38,9 +38,9 @@ export function PlaceCard({ place, index, count, onDelete }: Props): ReactElemen
       <Tap onPress={open} style={[layout.row, styles.summary]}>
         <View style={layout.fill}>
           <Type as="subheading">{name}</Type>
-          {whereabouts ? (
+          {region && region !== name ? (
             <Type as="small" tone="inkSoft">
-              {whereabouts}
+              {region}
             </Type>
           ) : null}
           <Type as="smallStrong">
@@ -59,14 +59,10 @@ export function PlaceCard({ place, index, count, onDelete }: Props): ReactElemen
       <Rule />
       <View style={styles.tools}>
         <View style={[layout.tightRow, layout.fill]}>
-          {index === 0 && (
-            <>
-              <Icon name="bell" size={16} tone="accent" />
-              <Type as="small" tone="accent" style={layout.shrink}>
-                {copy.places.followed}
-              </Type>
-            </>
-          )}
+          {index === 0 && <Icon name="bell" size={16} tone="accent" />}
+          <Type as="small" tone="accent" style={layout.shrink}>
+            {dotted(index === 0 && copy.places.followed, localTime)}
+          </Type>
         </View>
         {count > 1 && (
           <>

@@ -9,7 +9,7 @@ import type { HourlyPoint } from '@/features/forecast/domain/forecast';
 import { wholeDegreesApart, type Unit } from '@/lib/temperature';
 import { wallMinutesAt } from '@/lib/time';
 import { copy } from '@/localization/copy';
-import { formatDegrees, formatRainAmount, formatTime } from '@/localization/format';
+import { dotted, formatDegrees, formatRainAmount, formatTime } from '@/localization/format';
 
 const NOTABLE_GAP_C = 3;
 const EVENING_FROM_MINUTES = 16 * 60;
@@ -23,6 +23,8 @@ export type AdviceLine = Readonly<{
   reason: string;
   detail?: string;
 }>;
+
+export type FeelsLikeWords = readonly [value: string, cause?: string];
 
 export type Comparison = Readonly<{ trend: 'warmer' | 'colder' | 'same'; text: string }>;
 
@@ -48,7 +50,7 @@ export function wordAdvice(advice: Advice, situation: Situation): WordedAdvice {
   const { unit } = situation.settings;
   const { name, items } = copy.outfits[main.level];
   const when = whenOf(advice, situation.zone);
-  const reason = feelsLikeText(main.reading, unit);
+  const reason = outfitReason(advice, situation);
   const umbrella = rain?.kind === 'wet' ? umbrellaLine(rain, situation.zone) : undefined;
   const mask: AdviceLine | undefined = badAir && {
     kind: 'mask',
@@ -75,12 +77,20 @@ export function wordAdvice(advice: Advice, situation: Situation): WordedAdvice {
   };
 }
 
-/** "Feels like 6°", with the cause when that is far from the air temperature. */
-export function feelsLikeText({ tempC, feelsLikeC }: HourlyPoint, unit: Unit): string {
-  const text = copy.advice.feelsLike(formatDegrees(feelsLikeC, unit));
-  if (Math.abs(feelsLikeC - tempC) < NOTABLE_GAP_C) return text;
+/** "Feels like 6°", and the cause when that is far from the air temperature. */
+export function wordFeelsLike({ tempC, feelsLikeC }: HourlyPoint, unit: Unit): FeelsLikeWords {
+  const value = copy.advice.feelsLike(formatDegrees(feelsLikeC, unit));
+  if (Math.abs(feelsLikeC - tempC) < NOTABLE_GAP_C) return [value];
   const inHeat = feelsLikeC > tempC ? 'humidity' : 'dryAir';
-  return `${text} ${copy.advice.causes[tempC <= WIND_CHILL_UP_TO_C ? 'wind' : inHeat]}`;
+  return [value, copy.advice.causes[tempC <= WIND_CHILL_UP_TO_C ? 'wind' : inHeat]];
+}
+
+function outfitReason({ basis, main }: Advice, { settings, zone }: Situation): string {
+  const feels = wordFeelsLike(main.reading, settings.unit).join(' ');
+  return dotted(
+    basis === 'afterHours' ? feels : copy.calendar.at(feels, formatTime(main.time, zone)),
+    settings.sensitivity !== 'normal' && copy.advice.sensitivities[settings.sensitivity],
+  );
 }
 
 function feelsLikeBy({ reading, time }: Moment, { zone, settings }: Situation): string {
@@ -100,7 +110,7 @@ function notesOf(advice: Advice, situation: Situation): AdviceLine[] {
   const notes: AdviceLine[] = [];
   if (present) {
     const title = copy.advice.now(copy.outfits[present.level].name);
-    notes.push({ kind: 'now', title, reason: feelsLikeText(present.reading, unit) });
+    notes.push({ kind: 'now', title, reason: wordFeelsLike(present.reading, unit).join(' ') });
   }
   if (outerwearOff) notes.push(lighterLine(outerwearOff, main, situation));
   if (extreme) {

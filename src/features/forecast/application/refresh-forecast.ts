@@ -11,9 +11,8 @@ import {
 } from '@/features/forecast/application/requests-slice';
 import { chooseProvider, type ProviderAccess } from '@/features/forecast/data/choose-provider';
 import { ForecastFailure } from '@/features/forecast/domain/forecast-provider';
-import { isCacheFresh, mayTryAgain } from '@/features/forecast/domain/freshness';
+import { isCacheFresh, isCurrent, mayTryAgain } from '@/features/forecast/domain/freshness';
 import { mergeForecast } from '@/features/forecast/domain/merge-forecast';
-import { presentReading } from '@/features/forecast/domain/timeline';
 import type { WithPlaces } from '@/features/places/application/places-slice';
 import type { Place } from '@/features/places/domain/place';
 
@@ -58,7 +57,7 @@ function check(place: Place): Refresh {
       const ownHeld = held?.source === provider.source ? held : undefined;
       const update = await provider.load({ position: place, now, held: ownHeld });
       const forecast = mergeForecast(held, update, provider.source, now);
-      if (!presentReading(forecast.hours, now)) throw new ForecastFailure('unreadable');
+      if (!isCurrent(update, forecast, now)) throw new ForecastFailure('unreadable');
       if (isStillSaved()) dispatch(forecastChecked({ placeId, forecast }));
     } catch (error) {
       const { kind, retryAt } =

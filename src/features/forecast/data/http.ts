@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { ForecastFailure, type FailureKind } from '@/features/forecast/domain/forecast-provider';
 
 const TIMEOUT_MS = 8_000;
-const MAX_REPLY_BYTES = 2_000_000;
+const MAX_REPLY_SIZE = 2_000_000;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -30,9 +30,8 @@ export async function get(
       signal: abort.signal,
     });
     refuseIfOversized(Number(response.headers.get('Content-Length')));
-    const body = await response.arrayBuffer();
-    refuseIfOversized(body.byteLength);
-    const text = new TextDecoder().decode(body);
+    const text = await response.text();
+    refuseIfOversized(text.length);
     return { status: response.status, headers: response.headers, text };
   } catch (error) {
     abort.abort();
@@ -42,8 +41,8 @@ export async function get(
   }
 }
 
-function refuseIfOversized(bytes: number): void {
-  if (bytes > MAX_REPLY_BYTES) throw new ForecastFailure('unreadable');
+function refuseIfOversized(size: number): void {
+  if (size > MAX_REPLY_SIZE) throw new ForecastFailure('unreadable');
 }
 
 export function failureKindOf(status: number): FailureKind {

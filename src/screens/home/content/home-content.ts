@@ -6,7 +6,12 @@ import {
   type Situation,
 } from '@/features/advice/domain/situation';
 import { outfitSlots, type Slot } from '@/features/advice/domain/slots';
-import { feelsLikeText, wordAdvice, type WordedAdvice } from '@/features/advice/domain/wording';
+import {
+  wordAdvice,
+  wordFeelsLike,
+  type FeelsLikeWords,
+  type WordedAdvice,
+} from '@/features/advice/domain/wording';
 import type { PhoneTime } from '@/features/device/domain/device';
 import { airGradeOf, isAirFresh } from '@/features/forecast/domain/air-grade';
 import type { Condition } from '@/features/forecast/domain/condition';
@@ -35,7 +40,7 @@ export type HomeContent = Readonly<{
   condition: Condition | null;
   isNight: boolean;
   range?: string;
-  feelsLike: string;
+  feelsLike: FeelsLikeWords;
   advice: WordedAdvice;
   /** Why Bring may be empty. Once the out hours are over, there is no Bring. */
   outlook: 'wet' | 'dry' | 'unknown' | 'over';
@@ -70,12 +75,12 @@ export function homeContent(
     day,
     caption: isToday
       ? formatLocalTime(now, zone, phoneZone)
-      : copy.home.at(formatWeekday(date), formatTime(main.time, zone)),
+      : copy.calendar.at(formatWeekday(date), formatTime(main.time, zone)),
     temperature: formatDegrees(reading.tempC, settings.unit),
     condition: reading.symbol,
     isNight: reading.isNight,
     range: rangeText(advice, situation),
-    feelsLike: feelsLikeText(reading, settings.unit),
+    feelsLike: wordFeelsLike(reading, settings.unit),
     advice: wordAdvice(advice, situation),
     outlook: advice.rain?.kind ?? 'over',
     outHours,
