@@ -42,7 +42,7 @@ test('check 4: being home before the rain drops the umbrella, for today only', a
   await app.id('out-hours').click();
   await app.pick('End', '2 PM');
   await app.tap('Save');
-  await expect(app.id('out-hours')).toHaveText('Today only 8 AM–2 PM');
+  await expect(app.id('out-hours')).toHaveText('Today 8 AM–2 PM');
   await expect(app.text(/umbrella/i)).toHaveCount(0);
 
   await app.moveClock('Next morning');

@@ -17,7 +17,7 @@ test('out hours change in one tap, refuse a backwards span, and can become the d
   await app.setUp();
   await app.id('out-hours').click();
   await app.tap(/^Home early/);
-  await expect(app.id('out-hours')).toHaveText('Today only 8 AM–4 PM');
+  await expect(app.id('out-hours')).toHaveText('Today 8 AM–4 PM');
   await app.id('out-hours').click();
   await app.tap(/^Back to usual/);
   await expect(app.id('out-hours')).toHaveText('Out 8 AM–7 PM');

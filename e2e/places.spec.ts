@@ -8,7 +8,7 @@ test('results say why they matched, and Enter picks the first', async ({ app, pa
   await page.keyboard.type('  BOMBAY ');
   await expect(app.id('place-result').first()).toHaveText('Mumbai · BombayMaharashtra, India');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('heading', { name: 'When are you usually out?' })).toBeFocused();
+  await expect(page.getByRole('heading', { name: 'When are you out?' })).toBeFocused();
 });
 
 test('nonsense, markup and overlong text each get a plain answer', async ({ app, page }) => {

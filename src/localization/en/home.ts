@@ -16,7 +16,7 @@ export const home = {
     range: (high: string, low: string) => `H ${high}  L ${low}`,
     restOfDay: (range: string) => `${range} from now`,
     outHours: (hours: string) => `Out ${hours}`,
-    outHoursToday: (hours: string) => `Today only ${hours}`,
+    outHoursToday: (hours: string) => `Today ${hours}`,
     changeHours: 'Changes your out hours',
     hoursOver: {
       title: 'Your out hours are over',

@@ -19,9 +19,8 @@ export const places = {
       explanation: 'No account, no location access.',
     },
     hours: {
-      title: 'When are you usually out?',
-      explanation:
-        'Coatcheck dresses you for these hours only. You can change them for any one day.',
+      title: 'When are you out?',
+      explanation: 'The advice covers only these hours. You can change them any day.',
     },
     alert: {
       title: 'Want a morning alert?',

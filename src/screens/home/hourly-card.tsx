@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card, Rule } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -14,7 +14,7 @@ import { CHART_HEIGHT, HourlyChart } from '@/screens/home/hourly-chart';
 import { space, typeScale } from '@/theme/metrics';
 import { usePalette } from '@/theme/scheme-context';
 
-const HOUR_WIDTH = 45;
+const HOUR_WIDTH = 46;
 const HALF_HOUR_ZONE_WIDTH = 60;
 const ICON_SIZE = 28;
 
@@ -22,9 +22,11 @@ type Props = Readonly<{ day: Day; hours: readonly HourColumn[] }>;
 
 export function HourlyCard({ day, hours }: Props): ReactElement {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  // Measured, because Android enlarges small text more than its font scale says.
+  const [lineHeight, setLineHeight] = useState<number>(typeScale.fine.lineHeight);
+  const textScale = lineHeight / typeScale.fine.lineHeight;
   const hasMinutes = hours.some(({ time }) => time.includes(':'));
-  const width = (hasMinutes ? HALF_HOUR_ZONE_WIDTH : HOUR_WIDTH) * Math.max(1, fontScale);
+  const width = (hasMinutes ? HALF_HOUR_ZONE_WIDTH : HOUR_WIDTH) * Math.max(1, textScale);
   const scroller = useRef<ScrollView>(null);
 
   // Tomorrow opens an hour before heading out, not at midnight.
@@ -36,7 +38,7 @@ export function HourlyCard({ day, hours }: Props): ReactElement {
   return (
     <Card isFlush>
       <View style={styles.table}>
-        <RowLabels />
+        <RowLabels onLineHeight={setLineHeight} />
         <ScrollView
           ref={scroller}
           horizontal
@@ -48,10 +50,7 @@ export function HourlyCard({ day, hours }: Props): ReactElement {
           {hours.map((hour, index) => (
             <Column key={index} hour={hour} width={width} />
           ))}
-          <View
-            aria-hidden
-            style={[styles.chart, { bottom: space.m + typeScale.fine.lineHeight * fontScale }]}
-          >
+          <View aria-hidden style={[styles.chart, { bottom: space.m + lineHeight }]}>
             <HourlyChart points={hours.map(({ point }) => point)} hourWidth={width} />
           </View>
         </ScrollView>
@@ -73,7 +72,9 @@ export function HourlyCard({ day, hours }: Props): ReactElement {
 }
 
 /** Stacked from the bottom with the columns' own line heights, so the rows line up. */
-function RowLabels(): ReactElement {
+function RowLabels({
+  onLineHeight,
+}: Readonly<{ onLineHeight: (height: number) => void }>): ReactElement {
   const { temp, feels, rain } = copy.home.rows;
   return (
     <View aria-hidden style={[styles.column, styles.labels, { borderColor: usePalette().line }]}>
@@ -86,7 +87,11 @@ function RowLabels(): ReactElement {
       <View style={styles.rainIcon}>
         <Icon name="droplet" size={16} tone="rain" />
       </View>
-      <Type as="fine" tone="rain">
+      <Type
+        as="fine"
+        tone="rain"
+        onLayout={({ nativeEvent }) => onLineHeight(nativeEvent.layout.height)}
+      >
         {rain}
       </Type>
     </View>

@@ -18,9 +18,15 @@ import { goHome } from '@/screens/go-home';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 
-type Props = Readonly<{ place: Place; index: number; count: number; onDelete: () => void }>;
+type Props = Readonly<{
+  place: Place;
+  index: number;
+  count: number;
+  isSwiped: boolean;
+  onDelete: () => void;
+}>;
 
-export function PlaceCard({ place, index, count, onDelete }: Props): ReactElement {
+export function PlaceCard({ place, index, count, isSwiped, onDelete }: Props): ReactElement {
   const { id, name, region } = place;
   const dispatch = useAppDispatch();
   const { now, phoneZone } = useAppSelector((state) => state.device.time);
@@ -29,6 +35,8 @@ export function PlaceCard({ place, index, count, onDelete }: Props): ReactElemen
   const localTime = formatLocalTime(now, place.timeZone, phoneZone);
 
   function open(): void {
+    // A browser reports the end of a swipe as a tap.
+    if (isSwiped) return;
     dispatch(placeOpened(id));
     goHome();
   }

@@ -36,12 +36,15 @@ export function PlacesScreen(): ReactElement {
       <PlaceSearch onPick={add}>
         {places.map((place, index) => (
           <SwipeToDelete key={place.id} onDelete={() => remove(place)}>
-            <PlaceCard
-              place={place}
-              index={index}
-              count={places.length}
-              onDelete={() => setToConfirm(place)}
-            />
+            {(isSwiped) => (
+              <PlaceCard
+                isSwiped={isSwiped}
+                place={place}
+                index={index}
+                count={places.length}
+                onDelete={() => setToConfirm(place)}
+              />
+            )}
           </SwipeToDelete>
         ))}
         <Type as="small" tone="inkSoft">

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { copy } from '@/localization/copy';
 import { corner, space } from '@/theme/metrics';
 
-type Props = PropsWithChildren<Readonly<{ onDelete: () => void }>>;
+type Props = Readonly<{ onDelete: () => void; children: (isSwiped: boolean) => ReactElement }>;
 
 export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const [isSwiped, setIsSwiped] = useState(false);
@@ -17,8 +17,6 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
         overshootRight={false}
         onSwipeableOpenStartDrag={() => setIsSwiped(true)}
         onSwipeableClose={() => setIsSwiped(false)}
-        // The end of a swipe must not count as a tap on the row.
-        childrenContainerStyle={isSwiped && styles.untappable}
         renderRightActions={() => (
           <Button
             label={copy.places.delete}
@@ -30,7 +28,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
           />
         )}
       >
-        {children}
+        {children(isSwiped)}{' '}
       </Swipeable>
     </GestureHandlerRootView>
   );
@@ -38,6 +36,5 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   root: { borderRadius: corner.card, overflow: 'hidden' },
-  untappable: { pointerEvents: 'box-only' },
   action: { marginLeft: space.s, paddingHorizontal: space.xl, borderRadius: corner.card },
 });

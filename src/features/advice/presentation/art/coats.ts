@@ -65,7 +65,7 @@ function quiltedSleeve(arm: Limb, cloth: Paint): Shape[] {
   return [
     filled(tube(arm, { to: 0.8, widths: [30, 30] }), cloth.base),
     ...pillows,
-    filled(oval(...arm.root, 17, 16), cloth.base),
+    filled(oval(arm.root.x, arm.root.y, 17, 16), cloth.base),
   ];
 }
 

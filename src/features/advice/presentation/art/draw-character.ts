@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { OutfitLevel } from '@/features/advice/domain/outfit-level';
 import {
   bareArm,
@@ -24,7 +26,7 @@ const SHOULDER_TILT = 'rotate(-2 0 215)';
 const HEAD_TILT = 'translate(-1 3) rotate(6 0 116)';
 const UMBRELLA_GRIP = 'translate(87 166) rotate(-24)';
 
-export function drawCharacter(level: OutfitLevel, hasUmbrella: boolean, scheme: Scheme): Drawing {
+function draw(level: OutfitLevel, hasUmbrella: boolean, scheme: Scheme): Drawing {
   const paints = PAINTS[scheme];
   const { skin } = paints;
   const { sleeve, torso, legwear, hat = [] } = COSTUMES[level](paints);
@@ -55,3 +57,6 @@ export function drawCharacter(level: OutfitLevel, hasUmbrella: boolean, scheme: 
   ]);
   return { width: WIDTH, height: HEIGHT, shapes };
 }
+
+// Cutting the sleeves takes milliseconds, and there are few different drawings.
+export const drawCharacter = weakMapMemoize(draw);

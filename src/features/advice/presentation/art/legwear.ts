@@ -33,7 +33,7 @@ export function creases(cloth: Paint): Shape[] {
 
 /** Feet stay flat on the ground, whatever the slant of the leg. */
 function onBothFeet(shapes: readonly Shape[]): Shape[] {
-  return bothLegs((leg) => transformed(`translate(${coordinates(...leg.tip)})`, shapes));
+  return bothLegs((leg) => transformed(`translate(${coordinates(leg.tip.x, leg.tip.y)})`, shapes));
 }
 
 export function trainers(canvas: Paint, { cream }: Paints): Shape[] {

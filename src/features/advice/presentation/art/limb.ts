@@ -1,6 +1,6 @@
 import { coordinates, oval, transformed, type Shape } from '@/lib/drawing';
 
-type Point = readonly [x: number, y: number];
+type Point = Readonly<{ x: number; y: number }>;
 
 /** Shoulder, elbow and wrist, or hip, knee and ankle. Places on it run from 0 (root) to 1 (tip). */
 export type Limb = Readonly<{ root: Point; joint: Point; tip: Point }>;
@@ -12,8 +12,12 @@ const BEND_START = 0.39;
 const BEND_END = 1 - BEND_START;
 const EDGE_STEPS = 20;
 
-function between([x1, y1]: Point, [x2, y2]: Point, share: number): Point {
-  return [x1 + (x2 - x1) * share, y1 + (y2 - y1) * share];
+function between(a: Point, b: Point, share: number): Point {
+  return { x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share };
+}
+
+function pathText({ x, y }: Point): string {
+  return coordinates(x, y);
 }
 
 /** Two straight bones, joined by a curve. */
@@ -26,23 +30,28 @@ function centreAt({ root, joint, tip }: Limb, place: number): Point {
 
 /** Radians away from straight down. */
 function headingAt(limb: Limb, place: number): number {
-  const [x1, y1] = centreAt(limb, place - 0.01);
-  const [x2, y2] = centreAt(limb, place + 0.01);
-  return Math.atan2(x2 - x1, y2 - y1);
+  const behind = centreAt(limb, place - 0.01);
+  const ahead = centreAt(limb, place + 0.01);
+  return Math.atan2(ahead.x - behind.x, ahead.y - behind.y);
 }
 
 function pointAt(limb: Limb, place: number, outward: number): Point {
-  const [x, y] = centreAt(limb, place);
+  const { x, y } = centreAt(limb, place);
   const heading = headingAt(limb, place);
-  return [x + outward * Math.cos(heading), y - outward * Math.sin(heading)];
+  return { x: x + outward * Math.cos(heading), y: y - outward * Math.sin(heading) };
 }
 
-function blend([first = 0, ...rest]: readonly number[], share: number): number {
-  if (rest.length === 0) return first;
-  const mixed = rest.map(
-    (value, index) => (rest[index - 1] ?? first) * (1 - share) + value * share,
+function blend(
+  values: readonly number[],
+  share: number,
+  first = 0,
+  last = values.length - 1,
+): number {
+  if (first >= last) return values[first] ?? 0;
+  return (
+    blend(values, share, first, last - 1) * (1 - share) +
+    blend(values, share, first + 1, last) * share
   );
-  return blend(mixed, share);
 }
 
 function widthAt({ from = 0, to = 1, widths }: Cut, place: number): number {
@@ -61,9 +70,9 @@ function edge(limb: Limb, cut: Cut, side: (place: number) => number): Point[] {
 function curveThrough(points: readonly Point[]): string {
   return points
     .map((point, index) => {
-      if (index === 0) return coordinates(...point);
+      if (index === 0) return pathText(point);
       const end = between(point, points[index + 1] ?? point, 0.5);
-      return `Q${coordinates(...point)} ${coordinates(...end)}`;
+      return `Q${pathText(point)} ${pathText(end)}`;
     })
     .join('');
 }
@@ -75,7 +84,7 @@ function fromInnerEdge(limb: Limb, cut: Cut, side: (place: number) => number): s
 
 /** The outline of a cut. One that starts at the root is rounded there, like a shoulder. */
 export function tube(limb: Limb, cut: Cut): string {
-  const cap = cut.from ? '' : oval(...limb.root, widthAt(cut, 0) / 2);
+  const cap = cut.from ? '' : oval(limb.root.x, limb.root.y, widthAt(cut, 0) / 2);
   return fromInnerEdge(limb, cut, () => 1) + cap;
 }
 
@@ -87,8 +96,5 @@ export function innerShadow(limb: Limb, cut: Cut): string {
 /** Moves shapes that hang down from 0, 0 to a place on the limb, and turns them along it. */
 export function attached(limb: Limb, place: number, shapes: readonly Shape[]): Shape[] {
   const degrees = Math.round((-headingAt(limb, place) * 180) / Math.PI);
-  return transformed(
-    `translate(${coordinates(...centreAt(limb, place))}) rotate(${degrees})`,
-    shapes,
-  );
+  return transformed(`translate(${pathText(centreAt(limb, place))}) rotate(${degrees})`, shapes);
 }
