@@ -13,11 +13,12 @@ export function launch(
   Frame: ComponentType<PropsWithChildren> = Fragment,
 ): StoreOpener {
   const open = createStoreOpener(services);
-  const openScreens: StoreOpener = async (acceptsLoss) => {
-    const fonts = loadFonts();
-    return open(acceptsLoss).finally(() => fonts);
-  };
+  const fontsLoaded = loadFonts();
+  const openStoreWithFonts: StoreOpener = (acceptsLoss) =>
+    open(acceptsLoss).finally(() => fontsLoaded);
   void SplashScreen.preventAutoHideAsync();
-  registerRootComponent(() => <AppRoot services={services} open={openScreens} Frame={Frame} />);
+  registerRootComponent(() => (
+    <AppRoot services={services} open={openStoreWithFonts} Frame={Frame} />
+  ));
   return open;
 }

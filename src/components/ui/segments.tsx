@@ -25,19 +25,19 @@ export function Segments<Value extends string>(props: Props<Value>): ReactElemen
       style={[styles.track, { backgroundColor: palette.well }]}
     >
       {(Object.keys(options) as Value[]).map((option) => {
-        const isChosen = option === value;
+        const isSelected = option === value;
         return (
           <Tap
             key={option}
             role={isTabs ? 'tab' : 'radio'}
-            {...{ [isTabs ? 'aria-selected' : 'aria-checked']: isChosen }}
+            {...(isTabs ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             onPress={() => onChange(option)}
             style={[
               styles.segment,
-              isChosen && { backgroundColor: palette.raised, borderColor: palette.outline },
+              isSelected && { backgroundColor: palette.raised, borderColor: palette.outline },
             ]}
           >
-            <Type as="smallStrong" tone={isChosen ? 'ink' : 'inkSoft'} isCentred>
+            <Type as="smallStrong" tone={isSelected ? 'ink' : 'inkSoft'} isCentred>
               {options[option]}
             </Type>
           </Tap>

@@ -16,6 +16,20 @@ type Props = Readonly<{ points: readonly HourlyPoint[]; hourWidth: number }>;
 
 export function HourlyChart({ points, hourWidth }: Props): ReactElement {
   const palette = usePalette();
+  const paths = buildChartPaths(points, hourWidth);
+  return (
+    <Svg {...PEN} width={points.length * hourWidth} height={CHART_HEIGHT}>
+      <Path d={paths.feels} stroke={palette.inkSoft} strokeWidth={1.5} strokeDasharray={[2, 4]} />
+      <Path d={paths.temp} stroke={palette.warmth} strokeWidth={2.5} />
+      <Path d={paths.rain} fill={palette.rain} />
+    </Svg>
+  );
+}
+
+function buildChartPaths(
+  points: Props['points'],
+  hourWidth: number,
+): Record<'temp' | 'feels' | 'rain', string> {
   const all = points.flatMap((point) => [point.tempC, point.feelsLikeC]);
   const middle = (Math.min(...all) + Math.max(...all)) / 2;
   const spread = Math.max(LEAST_SPREAD_C, Math.max(...all) - Math.min(...all));
@@ -32,16 +46,5 @@ export function HourlyChart({ points, hourWidth }: Props): ReactElement {
     return `M${x(index) - BAR.width / 2} ${CHART_HEIGHT - 3}v${-height}h${BAR.width}v${height}z`;
   });
 
-  return (
-    <Svg {...PEN} width={points.length * hourWidth} height={CHART_HEIGHT}>
-      <Path
-        d={curve('feelsLikeC')}
-        stroke={palette.inkSoft}
-        strokeWidth={1.5}
-        strokeDasharray={[2, 4]}
-      />
-      <Path d={curve('tempC')} stroke={palette.warmth} strokeWidth={2.5} />
-      <Path d={bars.join('')} fill={palette.rain} />
-    </Svg>
-  );
+  return { temp: curve('tempC'), feels: curve('feelsLikeC'), rain: bars.join('') };
 }
