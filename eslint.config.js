@@ -43,6 +43,13 @@ const missingFromHermes = [
   })),
 ].map((entry) => ({ ...entry, message: 'Hermes does not have this.' }));
 
+// Browsers render a bare string in any element. React Native raises an error outside <Text>.
+const nonTextElement = 'JSXElement[openingElement.name.name!=/^(Text|Type)$/]';
+const stringsOutsideText = [
+  `${nonTextElement} > JSXText[value=/\\S|^ +$/]`,
+  `${nonTextElement} > JSXExpressionContainer > Literal[value=type(string)]`,
+].map((selector) => ({ selector, message: 'A string child must be inside <Type> or <Text>.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/generated', '.cache', 'android', 'ios']),
   expo,
@@ -68,7 +75,10 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+    rules: {
+      'no-restricted-properties': ['error', ...missingFromHermes],
+      'no-restricted-syntax': ['error', ...stringsOutsideText],
+    },
   },
   {
     files: ['src/features/*/domain/**', 'src/lib/**'],

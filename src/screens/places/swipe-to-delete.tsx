@@ -28,7 +28,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
           />
         )}
       >
-        {children(isSwiped)}{' '}
+        {children(isSwiped)}
       </Swipeable>
     </GestureHandlerRootView>
   );
