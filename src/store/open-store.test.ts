@@ -1,5 +1,7 @@
-import { settingsChanged } from '@/features/settings/application/settings-slice';
+import { setTodaysHours } from '@/features/advice/application/overrides-slice';
+import { placeDeleted } from '@/features/places/application/places-slice';
 import { saveMatch } from '@/features/places/application/save-match';
+import { settingsChanged } from '@/features/settings/application/settings-slice';
 import { DAY } from '@/lib/time';
 import { refreshDuePlaces } from '@/store/catch-up';
 import { openStore } from '@/store/open-store';
@@ -165,4 +167,18 @@ test('what version 1 stored opens whole', async () => {
     expect(state[slice]).toMatchObject(stored('coatcheck:user', slice));
   }
   expect(state.forecasts.byPlace).toEqual(stored('coatcheck:forecasts', 'byPlace'));
+});
+
+test('deleting a place removes its id from every storage row', async () => {
+  const world = createWorld();
+  const store = await world.open(OSLO, LIMA);
+  const [keptPlace, deletedPlace] = store.getState().places.saved;
+  store.dispatch(setTodaysHours(deletedPlace, { start: 9, end: 12 }));
+
+  store.dispatch(placeDeleted(deletedPlace.id));
+  await store.save();
+
+  const storedText = [...world.rows.values()].join();
+  expect(storedText).toContain(keptPlace.id);
+  expect(storedText).not.toContain(deletedPlace.id);
 });
