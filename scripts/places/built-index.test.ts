@@ -4,9 +4,8 @@ import fc from 'fast-check';
 
 import { searchBundledPlaces } from '@/features/places/data/bundled-places';
 import index from '@/features/places/data/generated/place-index.json';
+import { calculateDistanceKm } from '@/features/places/domain/distance';
 import { placeAt, positionOf } from '@/features/places/domain/search/read-row';
-
-import { kmBetween } from './town';
 
 // The sources are read here without the build's code, so that its mistakes show.
 const read = (file) => readFileSync(`node_modules/${file}`, 'utf8');
@@ -37,7 +36,8 @@ describe('the 1,000 largest cities', () => {
     .sort((a, b) => b[14] - a[14])
     .slice(0, 1000)
     .map((cells) => ({ name: cells[1], lat: Number(cells[4]), lon: Number(cells[5]) }));
-  const isFound = (city, query) => matchesOf(query).some((match) => kmBetween(match, city) < 16);
+  const isFound = (city, query) =>
+    matchesOf(query).some((match) => calculateDistanceKm(match, city) < 16);
 
   test('are all in the top five by name', () => {
     expect(cities).toHaveLength(1000);

@@ -1,3 +1,4 @@
+import { calculateDistanceKm } from '@/features/places/domain/distance';
 import type { Position } from '@/features/places/domain/place';
 
 /** A place of the list, before it is packed. */
@@ -26,14 +27,6 @@ export type Town = Readonly<{
 
 export const SAME_WEATHER_KM = 8;
 
-const KM_PER_DEGREE = 111.2;
-
-/** Treats the earth as flat, which is close enough between neighbours. */
-export function kmBetween(a: Position, b: Position): number {
-  const eastward = (a.lon - b.lon) * Math.cos((a.lat / 180) * Math.PI);
-  return KM_PER_DEGREE * Math.sqrt(eastward ** 2 + (a.lat - b.lat) ** 2);
-}
-
 export function nearest<Spot extends Position>(
   to: Position,
   spots: readonly Spot[] = [],
@@ -42,7 +35,7 @@ export function nearest<Spot extends Position>(
   let best: Spot | undefined;
   let bestKm = withinKm;
   for (const spot of spots) {
-    const km = kmBetween(to, spot);
+    const km = calculateDistanceKm(to, spot);
     if (km < bestKm) [best, bestKm] = [spot, km];
   }
   return best;

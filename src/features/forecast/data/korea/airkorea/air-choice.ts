@@ -1,7 +1,7 @@
 import type { Measurement, Station } from '@/features/forecast/data/korea/airkorea/air-reply';
-import { kmBetween } from '@/features/forecast/data/korea/distance';
 import { isAirFresh } from '@/features/forecast/domain/air-grade';
 import type { AirReading } from '@/features/forecast/domain/forecast';
+import { calculateDistanceKm } from '@/features/places/domain/distance';
 import type { Position } from '@/features/places/domain/place';
 import type { Instant } from '@/lib/time';
 
@@ -17,7 +17,7 @@ export function stationsFor(position: Position, stations: readonly Station[]): s
   const ranked = stations
     .map((station) => {
       const handicap = EXHAUST_NETWORKS.includes(station.network) ? EXHAUST_HANDICAP_KM : 0;
-      return { name: station.name, km: kmBetween(position, station) + handicap };
+      return { name: station.name, km: calculateDistanceKm(position, station) + handicap };
     })
     .sort((a, b) => a.km - b.km)
     .slice(0, STATIONS_PER_PLACE);

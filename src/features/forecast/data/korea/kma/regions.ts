@@ -1,5 +1,5 @@
-import { kmBetween } from '@/features/forecast/data/korea/distance';
 import { TOWNS } from '@/features/forecast/data/korea/kma/towns';
+import { calculateDistanceKm } from '@/features/places/domain/distance';
 import type { Position } from '@/features/places/domain/place';
 
 /** A town's area follows from the first four characters of its code, except for these. */
@@ -12,7 +12,7 @@ const AREA_BY_PREFIX: Record<string, string> = {
 /** The mid range gives temperatures by town, and sky and rain by wider area. */
 export function regionsOf(position: Position): Readonly<{ town: string; area: string }> {
   const { code } = TOWNS.reduce((nearest, town) =>
-    kmBetween(position, town) < kmBetween(position, nearest) ? town : nearest,
+    calculateDistanceKm(position, town) < calculateDistanceKm(position, nearest) ? town : nearest,
   );
   return { town: code, area: AREA_BY_PREFIX[code.slice(0, 3)] ?? `11${code.slice(2, 4)}0000` };
 }
