@@ -1,5 +1,8 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
+/** A fixed sample date, so that no test depends on when it runs. */
+const SAMPLE_TIME = Date.UTC(2027, 0, 7, 12);
+
 /** The app as a user works it. */
 export class App {
   constructor(readonly page: Page) {}
@@ -89,6 +92,9 @@ export const test = base.extend<{ app: App }>({
     await page.addInitScript(
       `Object.defineProperty(navigator, 'geolocation', { get: () => console.error('Geolocation') })`,
     );
+    await page.addInitScript((sampledAt) => {
+      sessionStorage['coatcheck-dev'] ??= JSON.stringify({ sampledAt });
+    }, SAMPLE_TIME);
     await provide(new App(page));
     expect(complaints).toEqual([]);
   },

@@ -17,7 +17,10 @@ afterEach(() => screen?.unmount());
 
 async function launchOn(phone) {
   await phone.boot();
+  const bootTime = Date.now();
   const { act, fireEvent, render } = jest.requireActual('@testing-library/react-native/pure');
+  // Importing Testing Library reinstalls the fake timers at the real system time.
+  jest.setSystemTime(bootTime);
   screen = render(jest.requireActual('react').createElement(phone.Root));
   await act(settle);
   await act(settle);
