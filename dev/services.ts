@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { systemClock } from '@/features/device/data/system-clock';
-import { createSystemConnectivity } from '@/features/device/data/system-connectivity';
 import { loadPlaceSearch } from '@/features/places/data/load-place-search';
 import { KEYS } from '@/store/persistence/stored-format';
 import type { Services } from '@/store/services';
@@ -10,7 +9,7 @@ import type { Services } from '@/store/services';
 import { isLive } from './controls';
 import { AdBanner, rewardedAds } from './stand-ins/ads';
 import { createRecordingScheduler } from './stand-ins/alerts';
-import { switchableConnectivity } from './stand-ins/connectivity';
+import { browserConnectivity, switchableConnectivity } from './stand-ins/connectivity';
 import { sampleClock } from './stand-ins/sample-clock';
 import { previewedWidgets } from './stand-ins/widgets';
 import { sampleFetch } from './weather/sample-fetch';
@@ -18,7 +17,7 @@ import { sampleFetch } from './weather/sample-fetch';
 const weather = isLive
   ? {
       clock: systemClock,
-      connectivity: createSystemConnectivity(),
+      connectivity: browserConnectivity,
       fetch: (url: string, init: RequestInit) => fetch(url, init),
       koreaKey: process.env.EXPO_PUBLIC_DATA_GO_KR_KEY,
     }

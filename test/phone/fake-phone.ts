@@ -94,7 +94,7 @@ function reactNativeModules(phone) {
       configure() {},
       addListener() {},
       removeListeners() {},
-      getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+      getCurrentState: async () => phone.networkState,
     },
     AndroidWidget: {
       getWidgetInfo: async (name) => phone.placed.filter(({ widgetName }) => widgetName === name),
@@ -109,6 +109,7 @@ export function createPhone(rows = new Map()) {
     rows,
     zone: ZONE,
     permission: 'granted',
+    networkState: { type: 'wifi', isConnected: true },
     pending: new Map(),
     launchTap: null,
     placed: [],

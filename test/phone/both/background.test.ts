@@ -95,3 +95,15 @@ test('unreadable storage stops the task before it changes anything', async () =>
   expect([phone.taskResult, phone.pending.size, phone.rows]).toEqual([FAILED, 60, before]);
   expect(phone.requests).toHaveLength(1);
 });
+
+test.each([
+  ['unknown', 1],
+  ['none', 0],
+])('with network type %j, the task makes %i requests', async (type, expectedRequestCount) => {
+  const phone = withAlerts();
+  phone.networkState = { type, isConnected: false };
+
+  await phone.runBackgroundTask();
+
+  expect(phone.requests).toHaveLength(expectedRequestCount);
+});

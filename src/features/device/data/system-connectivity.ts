@@ -2,9 +2,9 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import type { Connectivity } from '@/features/device/domain/device';
 
-// An unknown state counts as online; a failed request then says otherwise.
+// At startup, native code can report type 'unknown' with `isConnected: false`.
 function isOnline(state: NetInfoState): boolean {
-  return state.isConnected !== false;
+  return state.type === 'unknown' || state.isConnected;
 }
 
 export function createSystemConnectivity(): Connectivity {
