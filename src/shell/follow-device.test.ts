@@ -4,6 +4,7 @@ import { placeDeleted } from '@/features/places/application/places-slice';
 import { saveMatch } from '@/features/places/application/save-match';
 import { DAY, HOUR, MINUTE } from '@/lib/time';
 import { followDevice } from '@/shell/follow-device';
+import { refreshDuePlaces } from '@/store/catch-up';
 
 import { createWorld, sampleResponse, settle } from '../../test/fake-world';
 import { at, LIMA, OSLO, SEOUL } from '../../test/situations';
@@ -68,7 +69,7 @@ test('a late reply lands neither on a deleted place nor on the one that took its
   arrive();
   await late;
   expect(store.getState().forecasts.byPlace).toEqual({});
-  expect(Object.keys(store.getState().requests)).toEqual(['place-2']);
+  expect(store.getState().loadingPlaceIds).toEqual(['place-2']);
 });
 
 test('nothing is asked while offline, and reconnecting refreshes at once', async () => {
@@ -112,6 +113,19 @@ test('tapping Retry over and over does not add to a 429', async () => {
   world.now = at(7, 10);
   for (let taps = 0; taps < 5; taps += 1) await refresh();
   expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test.each([403, 429])('the backoff after a %i survives a restart', async (status) => {
+  const world = createWorld();
+  world.services.fetch.mockImplementation(async () => new Response('', { status }));
+  const store = await world.open(OSLO);
+  await store.save();
+
+  world.now += 10 * MINUTE;
+  const restartedStore = await world.open();
+  await restartedStore.dispatch(refreshDuePlaces());
+
+  expect(world.services.fetch).toHaveBeenCalledTimes(1);
 });
 
 test('a clock set back does not leave the cache fresh for longer', async () => {

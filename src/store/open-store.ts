@@ -10,7 +10,7 @@ import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import { readClock, saveFinished } from '@/features/device/application/device-slice';
 import { defaultSettings } from '@/features/settings/domain/settings';
 import { startListeners } from '@/store/listeners';
-import { readForecasts } from '@/store/persistence/read-forecasts';
+import { FORECAST_FIELDS, readForecasts } from '@/store/persistence/read-forecasts';
 import { readUserData, USER_SLICES } from '@/store/persistence/read-user-data';
 import { createRowWriter } from '@/store/persistence/row-writer';
 import { KEYS, STORED_VERSION } from '@/store/persistence/stored-format';
@@ -41,7 +41,7 @@ export async function openStore(services: Services, acceptsLoss = false): Promis
   });
   const rootReducer = combineReducers({
     ...reducers,
-    forecasts: savedIn(writer.storage, KEYS.forecasts, ['byPlace'], reducers.forecasts),
+    forecasts: savedIn(writer.storage, KEYS.forecasts, FORECAST_FIELDS, reducers.forecasts),
   });
   const listeners = createListenerMiddleware();
   const store: Store<RootState> & { dispatch: AppDispatch } = configureStore({

@@ -5,7 +5,7 @@ import { viewedDateSlice } from '@/features/advice/application/viewed-date-slice
 import { permissionSlice } from '@/features/alerts/application/permission-slice';
 import { deviceSlice, type Thunk } from '@/features/device/application/device-slice';
 import { forecastSlice } from '@/features/forecast/application/forecast-slice';
-import { requestsSlice } from '@/features/forecast/application/requests-slice';
+import { loadingSlice } from '@/features/forecast/application/loading-slice';
 import { placesSlice } from '@/features/places/application/places-slice';
 import { settingsSlice } from '@/features/settings/application/settings-slice';
 import type { Services } from '@/store/services';
@@ -15,7 +15,7 @@ export const reducers = {
   settings: settingsSlice.reducer,
   places: placesSlice.reducer,
   forecasts: forecastSlice.reducer,
-  requests: requestsSlice.reducer,
+  loadingPlaceIds: loadingSlice.reducer,
   overrides: overridesSlice.reducer,
   viewedDate: viewedDateSlice.reducer,
   alertPermission: permissionSlice.reducer,

@@ -24,7 +24,8 @@ type Props = Readonly<{ place: Place; day: Day; onRefresh: () => void; onSeeTomo
 export function DayView({ place, day, onRefresh, onSeeTomorrow }: Props): ReactElement {
   const time = useAppSelector((state) => state.device.time);
   const isOnline = useAppSelector((state) => state.device.isOnline);
-  const request = useAppSelector((state) => state.requests[place.id]);
+  const isLoading = useAppSelector((state) => state.loadingPlaceIds.includes(place.id));
+  const hasFailed = useAppSelector((state) => place.id in state.forecasts.failuresByPlace);
   const situation = useAppSelector((state) => selectSituation(state, place));
   const content = situation && homeContent(situation, day, time);
   // The advice is painted first; the long part below the fold follows a moment later.
@@ -32,8 +33,8 @@ export function DayView({ place, day, onRefresh, onSeeTomorrow }: Props): ReactE
   const trouble = isOnline ? 'failed' : 'offline';
 
   if (!content) {
-    const isAboutToLoad = isOnline && !request && !isCacheFresh(situation?.forecast, time.now);
-    if (request?.isLoading || isAboutToLoad) return <Loading place={place} />;
+    const isAboutToLoad = isOnline && !hasFailed && !isCacheFresh(situation?.forecast, time.now);
+    if (isLoading || isAboutToLoad) return <Loading place={place} />;
     return (
       <Message
         icon="offline"
@@ -46,7 +47,7 @@ export function DayView({ place, day, onRefresh, onSeeTomorrow }: Props): ReactE
   }
   return (
     <>
-      {(!isOnline || request?.setback) && (
+      {(!isOnline || hasFailed) && (
         <Notice
           icon="offline"
           title={copy.home.troubles[trouble]}
@@ -57,9 +58,7 @@ export function DayView({ place, day, onRefresh, onSeeTomorrow }: Props): ReactE
       <Hero content={content} />
       <OutfitCard place={place} content={content} />
       <BringCard content={content} onSeeTomorrow={onSeeTomorrow} />
-      {details && (
-        <Details content={details} isLoading={request?.isLoading} onRefresh={onRefresh} />
-      )}
+      {details && <Details content={details} isLoading={isLoading} onRefresh={onRefresh} />}
     </>
   );
 }

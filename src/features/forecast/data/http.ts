@@ -15,30 +15,42 @@ export type Transport = Readonly<{
 
 export type Reply = Readonly<{ status: number; headers: Headers; text: string }>;
 
-/** One GET, with the time and size limits that every provider shares. Any status resolves. */
-export async function get(
+/** One GET, with the timeout and size limit that every provider shares. Any status resolves. */
+export async function sendGetRequest(
   { fetch, userAgent }: Transport,
   url: string,
   headers: Record<string, string> = {},
 ): Promise<Reply> {
-  const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
   try {
-    const response = await fetch(url, {
+    const reply = fetchReply(fetch, url, {
       headers: userAgent ? { 'User-Agent': userAgent, ...headers } : {},
       credentials: 'omit',
-      signal: abort.signal,
+      signal: controller.signal,
     });
-    refuseIfOversized(Number(response.headers.get('Content-Length')));
-    const text = await response.text();
-    refuseIfOversized(text.length);
-    return { status: response.status, headers: response.headers, text };
+    // On Android, an abort during the body download does not reject `response.text()`.
+    return await Promise.race([reply, rejectOnAbort(controller.signal)]);
   } catch (error) {
-    abort.abort();
+    controller.abort();
     throw error instanceof ForecastFailure ? error : new ForecastFailure('unreachable');
   } finally {
     clearTimeout(timer);
   }
+}
+
+async function fetchReply(fetch: Fetch, url: string, init: RequestInit): Promise<Reply> {
+  const response = await fetch(url, init);
+  refuseIfOversized(Number(response.headers.get('Content-Length')));
+  const text = await response.text();
+  refuseIfOversized(text.length);
+  return { status: response.status, headers: response.headers, text };
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new ForecastFailure('unreachable')));
+  });
 }
 
 function refuseIfOversized(size: number): void {

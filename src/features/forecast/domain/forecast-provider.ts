@@ -7,6 +7,8 @@ export type ForecastRequest = Readonly<{
   now: Instant;
   /** What this provider gave for this place before. */
   held?: Forecast;
+  /** Receives a usable forecast early, while optional requests are still in progress. */
+  onPartialUpdate?: (update: ForecastUpdate) => void;
 }>;
 
 /**
@@ -21,17 +23,20 @@ export type ForecastProvider = Readonly<{
   load: (request: ForecastRequest) => Promise<ForecastUpdate>;
 }>;
 
-export type FailureKind =
-  /** No network, or no answer in time. */
-  | 'unreachable'
-  /** The provider is at fault; a later try may work. */
-  | 'unavailable'
-  /** The reply is not a usable forecast. */
-  | 'unreadable'
-  /** Too many requests. */
-  | 'throttled'
-  /** The request or its key is rejected; asking again will not help. */
-  | 'refused';
+export const FAILURE_KINDS = [
+  // A network error or a timeout.
+  'unreachable',
+  // A server error; a retry may succeed.
+  'unavailable',
+  // The response is not a valid, current forecast.
+  'unreadable',
+  // A rate limit or quota is exceeded.
+  'throttled',
+  // The request or its key is rejected.
+  'refused',
+] as const;
+
+export type FailureKind = (typeof FAILURE_KINDS)[number];
 
 /** Carries no URL, reply text or cause, since any of them may hold a service key. */
 export class ForecastFailure extends Error {

@@ -48,8 +48,8 @@ function openPlace(options) {
   const provider = createKoreaProvider({ fetch }, 'secret+key');
   place.load = async (now) => {
     Object.assign(place, { now, urls: [] });
-    const { held, position } = place;
-    const update = await provider.load({ position, now, held });
+    const { held, position, onPartialUpdate } = place;
+    const update = await provider.load({ position, now, held, onPartialUpdate });
     place.held = JSON.parse(JSON.stringify(mergeForecast(held, update, 'korea', now)));
     return { ...update, requests: place.urls.map(nameOf) };
   };
@@ -281,14 +281,25 @@ describe.each(EXTRAS)('when only %s', (operation) => {
     expect((await place.load(at(lateEnough))).requests).toContain(operation);
   });
 
-  test('hangs, the forecast comes after four seconds', async () => {
+  test('is pending, the short range is delivered as a partial update', async () => {
     jest.useFakeTimers();
-    const onLoad = jest.fn();
-    failing(() => new Promise(() => {}))
-      .load(at('10T08:40'))
-      .then(onLoad);
-    await jest.advanceTimersByTimeAsync(4_100);
-    expect(onLoad.mock.calls[0][0].hours).toHaveLength(80);
+    const place = failing(() => new Promise(() => {}));
+    place.onPartialUpdate = jest.fn();
+
+    place.load(at('10T08:40'));
+    await jest.advanceTimersByTimeAsync(100);
+
+    const [partialUpdate] = place.onPartialUpdate.mock.lastCall;
+    expect(partialUpdate.hours).toHaveLength(80);
+  });
+
+  test('times out, the load still succeeds', async () => {
+    jest.useFakeTimers();
+    const update = failing(() => new Promise(() => {})).load(at('10T08:40'));
+
+    await jest.advanceTimersByTimeAsync(8_100);
+
+    expect((await update).hours).toHaveLength(80);
   });
 });
 

@@ -13,7 +13,7 @@ export function createKoreaProvider(transport: Transport, serviceKey: string): F
   return {
     source: 'korea',
     load: async (request) => {
-      const { now, held } = request;
+      const { now, held, onPartialUpdate } = request;
       const context = {
         ...request,
         gateway: openGateway(transport, serviceKey, now),
@@ -21,6 +21,11 @@ export function createKoreaProvider(transport: Transport, serviceKey: string): F
       };
       // The rest waits for this, since a failed load would spend its quota and keep nothing.
       const short = await loadShortRange(context);
+      onPartialUpdate?.({
+        ...overlay(now, short),
+        receipt: { ...context.receipt, ...short.receipt },
+      });
+
       const lastPoint = short.hours.at(-1) ?? held?.hours.at(-1);
       const [mid, air] = await Promise.all([
         loadMidRange(context, kstDate(lastPoint?.time ?? now)),

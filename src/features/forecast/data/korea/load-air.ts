@@ -4,7 +4,7 @@ import {
   requestStations,
 } from '@/features/forecast/data/korea/airkorea/air-request';
 import type { LoadContext } from '@/features/forecast/data/korea/load-context';
-import { askIfDue, promptly } from '@/features/forecast/data/korea/rationing';
+import { askIfDue } from '@/features/forecast/data/korea/rationing';
 import type { Receipt } from '@/features/forecast/data/korea/receipt';
 import type { AirReading } from '@/features/forecast/domain/forecast';
 import { DAY, HOUR, MINUTE } from '@/lib/time';
@@ -22,7 +22,7 @@ const STATIONS_GOOD_FOR = 30 * DAY;
 export async function loadAir({ gateway, position, now, receipt }: LoadContext): Promise<Loaded> {
   const list = await askIfDue(receipt.stationList, now - STATIONS_GOOD_FOR, now, async () => ({
     issue: now,
-    stations: stationsFor(position, await promptly(requestStations(gateway))),
+    stations: stationsFor(position, await requestStations(gateway)),
   }));
   const { stations } = list.answer ?? receipt;
   const chosen = { stationList: list.mark, stations };
@@ -30,7 +30,7 @@ export async function loadAir({ gateway, position, now, receipt }: LoadContext):
 
   const hour = Math.floor((now - READY_AFTER) / HOUR) * HOUR;
   const air = await askIfDue(receipt.air, hour, now, async () => {
-    const reading = await promptly(requestReading(gateway, stations, now));
+    const reading = await requestReading(gateway, stations, now);
     // The quota is small, so stations that have nothing new are left until the next hour.
     return { issue: Math.max(hour, reading?.time ?? hour), reading };
   });

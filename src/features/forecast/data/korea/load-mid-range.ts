@@ -3,7 +3,7 @@ import { requestMidRange } from '@/features/forecast/data/korea/kma/mid-range-re
 import { regionsOf } from '@/features/forecast/data/korea/kma/regions';
 import type { LoadContext } from '@/features/forecast/data/korea/load-context';
 import { overlay } from '@/features/forecast/data/korea/overlay';
-import { askIfDue, promptly } from '@/features/forecast/data/korea/rationing';
+import { askIfDue } from '@/features/forecast/data/korea/rationing';
 import type { Receipt } from '@/features/forecast/data/korea/receipt';
 import type { DayOutlook } from '@/features/forecast/domain/forecast';
 import type { LocalDate } from '@/lib/time';
@@ -19,10 +19,10 @@ export async function loadMidRange(
   const { town, area } = regionsOf(position);
   const [temperature, sky] = await Promise.all([
     askIfDue(receipt.midTemperature, issue, now, () =>
-      promptly(requestMidRange(gateway, 'getMidTa', town, issue)),
+      requestMidRange(gateway, 'getMidTa', town, issue),
     ),
     askIfDue(receipt.midSky, issue, now, () =>
-      promptly(requestMidRange(gateway, 'getMidLandFcst', area, issue)),
+      requestMidRange(gateway, 'getMidLandFcst', area, issue),
     ),
   ]);
   return {

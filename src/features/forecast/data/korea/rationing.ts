@@ -5,7 +5,6 @@ import { HOUR, MINUTE, type Instant } from '@/lib/time';
 const RETRY_PAUSE = 10 * MINUTE;
 /** A new key, or a new approval for one service, can take this long to start working. */
 const REFUSAL_PAUSE = 2 * HOUR;
-const PATIENCE_MS = 4_000;
 
 export type Outcome<Answer> = Readonly<{ mark: Mark; answer?: Answer; failure?: ForecastFailure }>;
 
@@ -29,12 +28,4 @@ export async function askIfDue<Answer extends { issue: Instant }>(
     const pause = failure.kind === 'refused' ? REFUSAL_PAUSE : RETRY_PAUSE;
     return { failure, mark: { issue: mark.issue, pausedUntil: failure.retryAt ?? now + pause } };
   }
-}
-
-/** Stops waiting early for something that the forecast can be shown without. */
-export function promptly<Answer>(request: Promise<Answer>): Promise<Answer> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new ForecastFailure('unreachable')), PATIENCE_MS);
-    request.finally(() => clearTimeout(timer)).then(resolve, reject);
-  });
 }

@@ -97,3 +97,17 @@ test('gives up after 8 seconds', async () => {
   await jest.advanceTimersByTimeAsync(1);
   expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ kind: 'unreachable' }));
 });
+
+test('times out when the body download ignores the abort signal', async () => {
+  jest.useFakeTimers();
+  fetch.mockResolvedValue({
+    status: 200,
+    headers: new Headers(),
+    text: () => new Promise(() => {}),
+  });
+  const failure = load().catch((error) => error);
+
+  await jest.advanceTimersByTimeAsync(8_000);
+
+  expect(await failure).toMatchObject({ kind: 'unreachable' });
+});

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { failureKindOf, get, type Reply, type Transport } from '@/features/forecast/data/http';
+import {
+  failureKindOf,
+  sendGetRequest,
+  type Reply,
+  type Transport,
+} from '@/features/forecast/data/http';
 import { readNorwayReply } from '@/features/forecast/data/norway/read-reply';
 import {
   ForecastFailure,
@@ -26,7 +31,7 @@ export function createNorwayProvider(transport: Transport): ForecastProvider {
       }
 
       const since = receipt?.lastModified;
-      const reply = await get(
+      const reply = await sendGetRequest(
         transport,
         urlFor(position),
         since ? { 'If-Modified-Since': since } : {},

@@ -1,4 +1,4 @@
-import { get, type Transport } from '@/features/forecast/data/http';
+import { sendGetRequest, type Transport } from '@/features/forecast/data/http';
 import { acceptedText } from '@/features/forecast/data/korea/gateway/result';
 import type { Instant } from '@/lib/time';
 
@@ -11,6 +11,6 @@ export function openGateway(transport: Transport, serviceKey: string, now: Insta
   const key = serviceKey.includes('%') ? serviceKey : encodeURIComponent(serviceKey);
   return async (operation, query) => {
     const url = `https://apis.data.go.kr/${operation}?serviceKey=${key}&${new URLSearchParams(query)}`;
-    return acceptedText(await get(transport, url), now);
+    return acceptedText(await sendGetRequest(transport, url), now);
   };
 }
