@@ -1,9 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-// Every release bundle passes through here, whether Xcode, Gradle or `expo export` asks for it.
-if (process.env.NODE_ENV === 'production' && !process.env.EXPO_PUBLIC_CONTACT?.trim()) {
+// Every phone bundle loads this file. The contact goes in an HTTP header, so it must be ASCII.
+const contact = process.env.EXPO_PUBLIC_CONTACT?.trim() ?? '';
+if (!/^[\x20-\x7e]+$/.test(contact)) {
   throw new Error(
-    'Set EXPO_PUBLIC_CONTACT to your website or email address. MET Norway requires a working contact in every request.',
+    `Set EXPO_PUBLIC_CONTACT to a website or email address in ASCII (received "${contact}"). MET Norway requires it in the User-Agent header.`,
   );
 }
 

@@ -4,8 +4,8 @@ import { exportRelease } from '../../scripts/export-release';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
-test('a release build stops without a contact for MET Norway', () => {
-  expect(() => exportRelease('')).toThrow('Set EXPO_PUBLIC_CONTACT');
+test.each(['', '팀@example.org'])('a release build rejects the contact %j', (contact) => {
+  expect(() => exportRelease(contact)).toThrow('Set EXPO_PUBLIC_CONTACT');
 });
 
 test('the release exports to Hermes bytecode, with no stand-in or test in it', () => {
