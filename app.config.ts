@@ -10,13 +10,13 @@ const WIDGET_DESCRIPTION = 'What to wear, and whether to take an umbrella.';
 
 type AndroidWidget = WithAndroidWidgetsParams['widgets'][number];
 
-function androidWidget(size: string, columns: number, rows: number): AndroidWidget {
+function createAndroidWidget(size: string, columns: number, rows: number): AndroidWidget {
   return {
     name: `Outfit${size}`,
     label: `Outfit, ${size.toLowerCase()}`,
     description: WIDGET_DESCRIPTION,
     minWidth: `${columns * 70 - 30}dp`,
-    minHeight: `${rows * 70 - 30}dp`,
+    minHeight: `${rows * 75}dp`,
     targetCellWidth: columns,
     targetCellHeight: rows,
     resizeMode: 'horizontal|vertical',
@@ -55,7 +55,7 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#125F6A' }],
     [
@@ -86,9 +86,9 @@ const config: ExpoConfig = {
       'react-native-android-widget',
       {
         widgets: [
-          androidWidget('Small', 2, 2),
-          androidWidget('Medium', 4, 2),
-          androidWidget('Large', 4, 4),
+          createAndroidWidget('Small', 2, 2),
+          createAndroidWidget('Medium', 4, 2),
+          createAndroidWidget('Large', 4, 4),
         ],
       },
     ],

@@ -78,6 +78,9 @@ function Advice({
             <GarmentIcon level={advice.level} size={32} />
             {advice.rain ? <Icon name="umbrella" tone="rain" /> : null}
           </View>
+          <Type as="fine" tone="inkSoft">
+            {advice.outfitTime}
+          </Type>
           <Type as="strong">{advice.outfit}</Type>
         </View>
         {size !== 'small' && (
@@ -85,6 +88,7 @@ function Advice({
             <Type as="small" tone="inkSoft">
               {advice.feelsLike}
             </Type>
+            <Type as="smallStrong">{advice.note}</Type>
             <Type as="smallStrong" tone="rain">
               {advice.rain}
             </Type>

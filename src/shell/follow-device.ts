@@ -18,7 +18,7 @@ export function followDevice(store: AppStore, { clock, connectivity }: Services)
   async function resume(): Promise<void> {
     await dispatch(wakeUp());
     refreshIfInUse();
-    await store.publish();
+    await store.publish({ shouldRescheduleAll: true });
   }
 
   const appState = AppState.addEventListener('change', (status) => {

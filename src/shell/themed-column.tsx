@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { Appearance, Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Settings } from '@/features/settings/domain/settings';
@@ -17,6 +17,12 @@ export function ThemedColumn({ theme, children }: Props): ReactElement {
   const { page } = palettes[scheme];
 
   useEffect(() => void setBackgroundColorAsync(page), [page]);
+
+  // Applies `theme` to native controls, such as picker menus. The web has no `setColorScheme`.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   return (
     <SchemeContext value={scheme}>

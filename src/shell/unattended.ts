@@ -4,7 +4,7 @@ import { refreshForecast } from '@/features/forecast/application/refresh-forecas
 import { selectFollowedPlace } from '@/features/places/application/places-slice';
 import { isAnyAlertOn } from '@/features/settings/domain/settings';
 import type { WidgetHost } from '@/features/widgets/domain/home-widgets';
-import { widgetModel } from '@/features/widgets/domain/widget-model';
+import { buildWidgetModel } from '@/features/widgets/domain/widget-model';
 import type { StoreOpener } from '@/shell/store-opener';
 import { wakeUp } from '@/store/catch-up';
 import type { AppThunk } from '@/store/reducers';
@@ -17,7 +17,7 @@ export function createUnattendedApp(open: StoreOpener): WidgetHost {
   return {
     async currentModel() {
       const store = await open();
-      return widgetModel(selectFollowed(store.getState()), store.dispatch(readClock()));
+      return buildWidgetModel(selectFollowed(store.getState()), store.dispatch(readClock()));
     },
     async refresh({ isManual }) {
       const store = await open();
@@ -30,8 +30,10 @@ export function createUnattendedApp(open: StoreOpener): WidgetHost {
 }
 
 function refreshFollowedPlace(isManual: boolean): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { widgets }) => {
-    const isNeeded = isAnyAlertOn(getState().settings) || (await widgets.mayBeShowing());
+  return async (dispatch, getState, { alerts, widgets }) => {
+    const hasActiveAlert =
+      isAnyAlertOn(getState().settings) && (await alerts.permissionStatus()) === 'granted';
+    const isNeeded = hasActiveAlert || (await widgets.mayBeShowing());
     const place = selectFollowedPlace(getState());
     if (place && isNeeded) await dispatch(refreshForecast(place, { isManual }));
   };

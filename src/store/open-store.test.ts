@@ -131,6 +131,21 @@ test('full storage is reported, and the change is written once there is room', a
   expect(reopened.getState().settings.theme).toBe('dark');
 });
 
+test('a write failure that corrupts the user row leaves its copy intact', async () => {
+  const world = await usedWorld();
+  const store = await world.open();
+  await store.save();
+  world.services.storage.setItem.mockImplementation(async (key) => {
+    world.rows.set(key, '{');
+    throw new Error('Disk full');
+  });
+
+  store.dispatch(settingsChanged({ theme: 'dark' }));
+  await store.save();
+
+  expectNothingLost(await world.open());
+});
+
 test('an app killed during a refresh keeps the place and asks again', async () => {
   const world = createWorld();
   world.services.fetch.mockReturnValueOnce(new Promise(() => {}));

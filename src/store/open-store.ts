@@ -14,7 +14,7 @@ import { FORECAST_FIELDS, readForecasts } from '@/store/persistence/read-forecas
 import { readUserData, USER_SLICES } from '@/store/persistence/read-user-data';
 import { createRowWriter } from '@/store/persistence/row-writer';
 import { KEYS, STORED_VERSION } from '@/store/persistence/stored-format';
-import { createPublisher } from '@/store/publish';
+import { createPublisher, type Publisher } from '@/store/publish';
 import { reducers, type AppDispatch, type RootState } from '@/store/reducers';
 import type { Services, TextStorage } from '@/store/services';
 
@@ -24,7 +24,7 @@ export type AppStore = Store<RootState> &
     /** Writes all that is not yet on disk. */
     save: () => Promise<void>;
     /** Brings alerts and widgets in line with the state. */
-    publish: () => Promise<void>;
+    publish: Publisher;
   }>;
 
 /**

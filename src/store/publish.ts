@@ -1,12 +1,16 @@
-import { replanAlerts } from '@/features/alerts/application/replan-alerts';
+import { replanAlerts, type ReplanOptions } from '@/features/alerts/application/replan-alerts';
 import { updateWidgets } from '@/features/widgets/application/update-widgets';
-import { oneAtATime } from '@/lib/one-at-a-time';
+import { serializeCalls } from '@/lib/serialize-calls';
 import type { AppDispatch } from '@/store/reducers';
 
-/** A failure in alerts must not hold up widgets, nor the reverse. The next run tries again. */
-export function createPublisher(dispatch: AppDispatch): () => Promise<void> {
-  return oneAtATime(async () => {
-    await dispatch(replanAlerts()).catch((error) => console.warn('Alerts not updated', error));
+export type Publisher = (options?: ReplanOptions) => Promise<void>;
+
+/** A failure in alerts must not block widgets, nor the reverse. The next run retries. */
+export function createPublisher(dispatch: AppDispatch): Publisher {
+  return serializeCalls(async (options?: ReplanOptions) => {
+    await dispatch(replanAlerts(options)).catch((error) =>
+      console.warn('Alerts not updated', error),
+    );
     await dispatch(updateWidgets()).catch((error) => console.warn('Widgets not updated', error));
   });
 }

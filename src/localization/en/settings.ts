@@ -17,7 +17,8 @@ export const settings = {
     hour: 'Hour',
     minute: 'Minute',
     nextAlert: (when: string) => `Next alert · ${when}`,
-    fallbackHint: 'It names your outfit if the forecast is refreshed in the 12 hours before it.',
+    fallbackHint:
+      'Your outfit is added nearer the time, if Coatcheck can refresh the forecast first.',
     denied: 'Notifications are off for Coatcheck.',
     enableInSystem: 'Enable in system settings',
     exactTiming: 'Allow exact timing',

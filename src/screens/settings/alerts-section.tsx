@@ -27,6 +27,18 @@ export function AlertsSection(): ReactElement {
   return (
     <Section title={words.alerts}>
       <Card>
+        {/* Android 13 and later report 'denied' before the first permission request. */}
+        {isDenied && isAnyAlertOn(settings) && (
+          <>
+            <Notice icon="bell" title={words.denied} />
+            <Button
+              role="link"
+              label={words.enableInSystem}
+              look="soft"
+              onPress={openSystemSettings}
+            />
+          </>
+        )}
         <SwitchRow
           title={words.morningAlert}
           caption={words.morningAlertHint}
@@ -41,19 +53,7 @@ export function AlertsSection(): ReactElement {
           isOn={settings.tomorrowAlertEnabled}
           onChange={(isOn) => dispatch(switchAlert('tomorrowAlertEnabled', isOn))}
         />
-        {isDenied ? (
-          <>
-            <Notice icon="bell" title={words.denied} />
-            <Button
-              role="link"
-              label={words.enableInSystem}
-              look="soft"
-              onPress={openSystemSettings}
-            />
-          </>
-        ) : (
-          <NextAlert />
-        )}
+        {!isDenied && <NextAlert />}
         {openExactTimingSettings && isAnyAlertOn(settings) && (
           <LinkRow
             title={words.exactTiming}

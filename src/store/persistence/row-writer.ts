@@ -1,4 +1,4 @@
-import { oneAtATime } from '@/lib/one-at-a-time';
+import { serializeCalls } from '@/lib/serialize-calls';
 import { KEYS } from '@/store/persistence/stored-format';
 import type { TextStorage } from '@/store/services';
 
@@ -11,7 +11,7 @@ export function createRowWriter(
 ): RowWriter {
   const unsaved = new Map<string, string>();
 
-  const writeUnsaved = oneAtATime(async () => {
+  const writeUnsaved = serializeCalls(async () => {
     for (const key of [KEYS.user, KEYS.userCopy, KEYS.forecasts]) {
       const text = unsaved.get(key);
       if (text === undefined) continue;
@@ -21,6 +21,8 @@ export function createRowWriter(
       );
       if (isSaved && unsaved.get(key) === text) unsaved.delete(key);
       if (key === KEYS.user) onFinished(isSaved);
+      // A failed write may have corrupted its row, so the other user row must stay intact.
+      if (!isSaved) return;
     }
   });
 

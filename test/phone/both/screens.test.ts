@@ -99,3 +99,24 @@ test('a screen that crashes can be retried', async () => {
   expect(screen.getByTestId('outfit-card')).toBeTruthy();
   quiet.mockRestore();
 });
+
+test('a foreground launch reschedules unchanged alerts', async () => {
+  const phone = createPhone(storedUser({ alertEnabled: true }));
+  await phone.runBackgroundTask();
+  phone.log = [];
+
+  await launchOn(phone);
+
+  expect(phone.log.filter((entry) => entry.startsWith('schedule'))).toHaveLength(30);
+});
+
+test('Settings shows no permission warning while both alerts are off', async () => {
+  const phone = createPhone(storedUser());
+  phone.permission = 'denied';
+  const fireEvent = await launchOn(phone);
+
+  await fireEvent(screen.getByLabelText('Settings'));
+
+  expect(screen.getByText('Morning alert')).toBeTruthy();
+  expect(screen.queryByText('Enable in system settings')).toBeNull();
+});

@@ -50,9 +50,9 @@ test('each size adds to the one before', () => {
   const [small, medium, large] = ['Small', 'Medium', 'Large'].map((size) =>
     draw(widget.entries[0].props, `system${size}`),
   );
-  expect(small.texts).toEqual(['Oslo', '8°', 'Trench coat', 'Updated 06:30']);
+  expect(small.texts).toEqual(['Oslo', '8°', 'Wear at 8 AM', 'Trench coat', 'Updated 06:30']);
   expect(small.tree).toContain('umbrella.fill');
-  expect(medium.texts.slice(3, -1)).toEqual(['Feels like 6°', 'Rain from 3 PM', 'Bring: Umbrella']);
+  expect(medium.texts.slice(4, -1)).toEqual(['Feels like 6°', 'Rain from 3 PM', 'Bring: Umbrella']);
   expect(large.texts.filter((text) => /^(Now|\d+ [AP]M)$/.test(text))).toEqual([
     'Now',
     '9 AM',
@@ -66,4 +66,8 @@ test('each size adds to the one before', () => {
 test('it follows dark mode, and draws the gallery’s placeholder without props', () => {
   expect(draw(widget.entries[0].props, 'systemSmall', 'dark').tree).toContain('#162836');
   expect(draw({}, 'systemSmall').tree).toContain('umbrella.fill');
+});
+
+test('the placeholder sets the container background that iOS 17 requires', () => {
+  expect(draw({}, 'systemSmall').tree).toContain('containerBackground');
 });

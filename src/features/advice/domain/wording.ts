@@ -39,6 +39,8 @@ export type WordedAdvice = Readonly<{
   bring: readonly AdviceLine[];
   /** "Rain from 3 PM", when an umbrella is advised. */
   rain?: string;
+  /** "Rain unknown", when the forecast has no rain value for an out hour. */
+  rainUnknown?: string;
   comparison?: Comparison;
   /** The outfit and what to bring, as sentences. */
   summary: readonly string[];
@@ -68,6 +70,7 @@ export function wordAdvice(advice: Advice, situation: Situation): WordedAdvice {
     notes: notesOf(advice, situation),
     bring,
     rain: umbrella?.reason,
+    rainUnknown: rain?.kind === 'unknown' ? copy.home.rainUnknown.title : undefined,
     comparison: comparisonOf(advice, unit),
     summary: [
       `${when}: ${items.join(', ')}`,

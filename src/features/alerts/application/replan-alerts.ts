@@ -5,8 +5,20 @@ import { permissionRead, type AlertServices } from '@/features/alerts/applicatio
 import { isStillWanted, planAlerts } from '@/features/alerts/domain/plan-alerts';
 import { readClock, type Thunk, type WithClock } from '@/features/device/application/device-slice';
 
+export type ReplanOptions = Readonly<{
+  /**
+   * Also schedules unchanged alerts. Android still lists an alert after a force-stop has cancelled
+   * its alarm, and applies the exact-alarm permission only at scheduling time.
+   */
+  shouldRescheduleAll?: boolean;
+}>;
+
 /** Changes only what differs, nearest first, so a run that is cut short leaves working alerts. */
-export function replanAlerts(): Thunk<AdviceState, AlertServices & WithClock, Promise<void>> {
+export function replanAlerts({ shouldRescheduleAll }: ReplanOptions = {}): Thunk<
+  AdviceState,
+  AlertServices & WithClock,
+  Promise<void>
+> {
   return async (dispatch, getState, { alerts }) => {
     const [permission, scheduled] = await Promise.all([
       alerts.permissionStatus(),
@@ -25,8 +37,8 @@ export function replanAlerts(): Thunk<AdviceState, AlertServices & WithClock, Pr
       if (!isKept) await alerts.cancel(alert.id);
     }
     for (const alert of plan) {
-      if (!scheduled.some((existing) => shallowEqual(existing, alert)))
-        await alerts.schedule(alert);
+      const isUnchanged = scheduled.some((existing) => shallowEqual(existing, alert));
+      if (shouldRescheduleAll || !isUnchanged) await alerts.schedule(alert);
     }
   };
 }

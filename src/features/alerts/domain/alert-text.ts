@@ -8,15 +8,18 @@ import { dotted } from '@/localization/format';
 
 type AlertText = Readonly<{ title: string; body: string }>;
 
-/** What Home would say at the moment the alert fires, if the forecast can be trusted by then. */
-export function alertText(followed: Followed, day: Day, fireAt: Instant): AlertText {
+/** Home's advice as of `fireAt`, or the fallback text if the forecast is stale by then. */
+export function buildAlertText(followed: Followed, day: Day, fireAt: Instant): AlertText {
   const { place, situation, isOneOfSeveral } = followed;
   const advice =
     situation && fireAt < trustedUntil(situation.forecast)
       ? advise(situation, day, fireAt)
       : undefined;
   const words = situation && advice && wordAdvice(advice, situation);
-  const title = dotted(words?.rain, words?.comparison?.text) || copy.alerts.titles[day];
+  const weather = dotted(words?.rain, words?.rainUnknown, words?.comparison?.text);
+  const title = weather
+    ? dotted(day === 'tomorrow' && copy.calendar.tomorrow, weather)
+    : copy.alerts.titles[day];
   return {
     title: isOneOfSeveral ? `${place.name}: ${title}` : title,
     body: words

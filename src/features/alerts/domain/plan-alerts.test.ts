@@ -34,6 +34,12 @@ test('missing parts are left out, and a layer follows the umbrella', () => {
   expect(plan({ hours })[0].body).toBe('Trench coat · Umbrella · Warmer layer');
 });
 
+test('the title reports a missing rain value as unknown', () => {
+  const hours = hoursOf((hour) => ({ precipMm: hour === 12 ? null : 0 }));
+
+  expect(plan({ hours })[0].title).toBe('Rain unknown');
+});
+
 test('the place is named when several are saved', () => {
   expect(plan({ isOneOfSeveral: true })[0].title).toMatch(/^Oslo: Rain from 3 PM/);
 });
@@ -49,7 +55,9 @@ test('the 9 PM alert speaks of tomorrow, in the usual hours', () => {
     forecast: { fetchedAt: at(20) },
   });
   expect(first).toMatchObject({ fireAt: at(21), placeDate: '2027-01-08' });
-  expect(text(first)).toBe('Rain from 5 PM · 3° warmer than today / Light jacket · Umbrella');
+  expect(text(first)).toBe(
+    'Tomorrow · Rain from 5 PM · 3° warmer than today / Light jacket · Umbrella',
+  );
 });
 
 test('advice needs a forecast that is under 12 hours old when the alert fires', () => {

@@ -1,6 +1,6 @@
 import { dateOf, type Day, type Followed } from '@/features/advice/domain/situation';
 import type { PlannedAlert } from '@/features/alerts/domain/alert-scheduler';
-import { alertText } from '@/features/alerts/domain/alert-text';
+import { buildAlertText } from '@/features/alerts/domain/alert-text';
 import type { PhoneTime } from '@/features/device/domain/device';
 import { alertClockTime, type Settings } from '@/features/settings/domain/settings';
 import { addDays, dateAt, instantAt, type LocalDate } from '@/lib/time';
@@ -43,7 +43,7 @@ export function planAlerts(
           phoneDate,
           hour,
           minute,
-          ...alertText(followed, day, fireAt),
+          ...buildAlertText(followed, day, fireAt),
           placeId: followed.place.id,
           placeDate: dateOf(day, fireAt, followed.place.timeZone),
         };

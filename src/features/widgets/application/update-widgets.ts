@@ -1,7 +1,7 @@
 import { selectFollowed, type AdviceState } from '@/features/advice/application/select-situation';
 import { readClock, type Thunk, type WithClock } from '@/features/device/application/device-slice';
 import type { HomeWidgets } from '@/features/widgets/domain/home-widgets';
-import { widgetModel } from '@/features/widgets/domain/widget-model';
+import { buildWidgetModel } from '@/features/widgets/domain/widget-model';
 
 export type WidgetServices = Readonly<{ widgets: HomeWidgets }>;
 
@@ -9,6 +9,6 @@ export function updateWidgets(): Thunk<AdviceState, WidgetServices & WithClock, 
   return async (dispatch, getState, { widgets }) => {
     const { now, phoneZone } = dispatch(readClock());
     const followed = selectFollowed(getState());
-    await widgets.show((time) => widgetModel(followed, { now: time, phoneZone }), now);
+    await widgets.show((time) => buildWidgetModel(followed, { now: time, phoneZone }), now);
   };
 }

@@ -1,4 +1,4 @@
-import { widgetModel } from '@/features/widgets/domain/widget-model';
+import { buildWidgetModel } from '@/features/widgets/domain/widget-model';
 
 import { at, hoursOf, OSLO, situationOf, ZONE } from '../../../../test/situations';
 
@@ -6,7 +6,7 @@ const situation = situationOf(
   hoursOf((hour) => ({ tempC: hour + 2, precipMm: hour === 15 ? 1 : 0 })),
 );
 const modelAt = (now, followed = { place: OSLO, situation }) =>
-  widgetModel(followed, { now, phoneZone: ZONE });
+  buildWidgetModel(followed, { now, phoneZone: ZONE });
 
 test('carries Home’s advice, and five outfits three hours apart from now', () => {
   const model = modelAt(at(7, 10));
@@ -21,6 +21,22 @@ test('carries Home’s advice, and five outfits three hours apart from now', () 
   expect(model.slots.map(({ time, level }) => `${time} L${level}`).join(', ')).toBe(
     'Now L3, 10 AM L4, 1 PM L4, 4 PM L5, 7 PM L6',
   );
+});
+
+test('during the out hours, distinguishes the head-out outfit from the current one', () => {
+  expect(modelAt(at(16))).toMatchObject({
+    outfitTime: 'Wear at 8 AM',
+    outfit: 'Trench coat',
+    note: 'Now: Cardigan',
+  });
+});
+
+test('reports a missing rain value as unknown', () => {
+  const incompleteSituation = situationOf(hoursOf((hour) => (hour === 12 ? null : 14)));
+
+  const model = modelAt(at(7), { place: OSLO, situation: incompleteSituation });
+
+  expect(model).toMatchObject({ note: 'Rain unknown', rain: '' });
 });
 
 test('gives no advice from a forecast that is 12 hours old', () => {

@@ -20,6 +20,10 @@ export type WidgetAdvice = Readonly<{
   sky: Readonly<{ condition: Condition; isNight: boolean }> | false;
   level: OutfitLevel;
   outfit: string;
+  /** The time that `outfit` applies to, such as "Wear at 8 AM". */
+  outfitTime: string;
+  /** "Now: Cardigan" if that differs from `outfit`, and "Rain unknown". Otherwise empty. */
+  note: string;
   /** "Rain from 3 PM" when an umbrella is advised, otherwise empty. */
   rain: string;
   bring: string;
@@ -30,7 +34,7 @@ export type WidgetAdvice = Readonly<{
 export type WidgetModel = Readonly<{ place: string; updated: string; spoken: string }> &
   (WidgetAdvice | Readonly<{ kind: 'message'; message: string }>);
 
-export function widgetModel(followed: Followed | undefined, time: PhoneTime): WidgetModel {
+export function buildWidgetModel(followed: Followed | undefined, time: PhoneTime): WidgetModel {
   if (!followed) return messageModel(copy.appName, copy.widgets.noPlace, '');
   const { situation } = followed;
   const place = followed.place.name;
@@ -56,6 +60,8 @@ export function widgetModel(followed: Followed | undefined, time: PhoneTime): Wi
     sky: present.symbol !== null && { condition: present.symbol, isNight: present.isNight },
     level: words.level,
     outfit: words.outfit,
+    outfitTime: words.when,
+    note: dotted(words.notes.find(({ kind }) => kind === 'now')?.title, words.rainUnknown),
     rain: words.rain ?? '',
     bring: things && copy.advice.bring(things),
     slots: outfitSlots(situation, now),

@@ -56,7 +56,7 @@ function widget(model: WidgetModel, size: WidgetSize, scheme: Scheme): ReactElem
         </FlexWidget>
       </FlexWidget>
       {model.kind === 'advice'
-        ? summary(model, size, scheme)
+        ? renderSummary(model, size, scheme)
         : line(model.message, 16, 'ink', scheme, 2)}
       {model.kind === 'advice' && size === 'large' ? (
         <FlexWidget style={{ width: 'match_parent', flexGap: 4, paddingRight: 14 }}>
@@ -68,20 +68,23 @@ function widget(model: WidgetModel, size: WidgetSize, scheme: Scheme): ReactElem
   );
 }
 
-function summary(advice: WidgetAdvice, size: WidgetSize, scheme: Scheme): ReactElement {
+function renderSummary(advice: WidgetAdvice, size: WidgetSize, scheme: Scheme): ReactElement {
   return (
     <FlexWidget style={{ ...ROW, flexGap: 16, paddingRight: 8 }}>
       <FlexWidget>
         <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: 4 }}>
           {line(advice.temperature, 32, 'ink', scheme)}
-          {picture(drawGarment(advice.level, scheme), 32)}
           {advice.rain ? picture(drawIcon('umbrella', palettes[scheme].rain), 20) : null}
+          {/* At the small widget's minimum width, only one icon fits. */}
+          {size === 'small' && advice.rain ? null : picture(drawGarment(advice.level, scheme), 32)}
         </FlexWidget>
+        {line(advice.outfitTime, 12, 'inkSoft', scheme)}
         {line(advice.outfit, 15, 'ink', scheme)}
       </FlexWidget>
       {size === 'small' ? null : (
         <FlexWidget style={{ flex: 1 }}>
           {line(advice.feelsLike, 13, 'inkSoft', scheme)}
+          {advice.note ? line(advice.note, 13, 'ink', scheme) : null}
           {advice.rain ? line(advice.rain, 13, 'rain', scheme) : null}
           {advice.bring ? line(advice.bring, 13, 'ink', scheme, 2) : null}
         </FlexWidget>

@@ -2,6 +2,7 @@
 
 import { HStack, Image, Link, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
+  accessibilityElement,
   accessibilityLabel,
   containerBackground,
   font,
@@ -9,6 +10,7 @@ import {
   frame,
   lineLimit,
   minimumScaleFactor,
+  padding,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
@@ -21,11 +23,16 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   'widget';
   const { model, link } = props;
   // The gallery's placeholder comes with no props.
-  if (!model) return <Image systemName="umbrella.fill" size={32} />;
+  if (!model) {
+    const modifiers = [containerBackground('clear', 'widget')];
+    return <Image systemName="umbrella.fill" size={32} modifiers={modifiers} />;
+  }
 
   const palette = props.palettes[environment.colorScheme ?? 'light'];
   const isSmall = environment.widgetFamily === 'systemSmall';
   const isLarge = environment.widgetFamily === 'systemLarge';
+  // iOS 16 has no system content margins.
+  const margin = environment.widgetContentMargins ? 0 : 16;
   const line = (text: string, size: number, color: string, lines = 1): ReactElement => (
     <Text
       modifiers={[
@@ -43,20 +50,26 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     model.kind === 'message' ? (
       line(model.message, 16, palette.ink, 2)
     ) : (
-      <HStack spacing={16} alignment="bottom">
+      <HStack
+        spacing={16}
+        alignment="bottom"
+        modifiers={[accessibilityElement('ignore'), accessibilityLabel(model.spoken)]}
+      >
         <VStack alignment="leading" spacing={0}>
           <HStack spacing={6}>
-            {line(model.temperature, 38, palette.ink)}
+            {line(model.temperature, 34, palette.ink)}
             <Image systemName={props.symbol} size={18} color={palette.accent} />
             {model.rain ? (
               <Image systemName="umbrella.fill" size={18} color={palette.rain} />
             ) : null}
           </HStack>
+          {line(model.outfitTime, 12, palette.inkSoft)}
           {line(model.outfit, 16, palette.ink)}
         </VStack>
         {isSmall ? null : (
           <VStack alignment="leading" spacing={2}>
             {line(model.feelsLike, 14, palette.inkSoft)}
+            {model.note ? line(model.note, 14, palette.ink) : null}
             {model.rain ? line(model.rain, 14, palette.rain) : null}
             {model.bring ? line(model.bring, 14, palette.ink, 2) : null}
           </VStack>
@@ -68,7 +81,11 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     <VStack
       alignment="leading"
       spacing={0}
-      modifiers={[containerBackground(palette.card, 'widget'), widgetURL(link)]}
+      modifiers={[
+        padding({ all: margin }),
+        containerBackground(palette.card, 'widget'),
+        widgetURL(link),
+      ]}
     >
       <HStack>
         {line(model.place, 14, palette.accent)}
