@@ -30,6 +30,11 @@ describe.each(
     },
     'everyday names': { LA: 'Los Angeles', vegas: 'Las Vegas', maui: 'Kahului', 괌: 'Hagåtña' },
     'regions and countries alone': { bavaria: 'Munich', iceland: 'Reykjavík', 경기도: 'Suwon' },
+    'postcodes and stop words': {
+      'seattle wa 98101': 'Seattle',
+      'oslo weather': 'Oslo',
+      '서울 날씨': 'Seoul',
+    },
     'a later word': { janeiro: 'Rio de Janeiro' },
     'St, Mt and Ft': {
       'st paul': 'Saint Paul, Minnesota',

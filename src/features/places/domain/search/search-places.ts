@@ -11,9 +11,15 @@ import { MAX_MATCHES, rankPlaces } from '@/features/places/domain/search/rank-pl
 
 /** Counted after folding, so one Hangul syllable is enough. */
 const MIN_LETTERS = 2;
+const STOP_WORDS = foldWords('weather forecast 날씨');
 
 function looksSame(a: PlaceMatch, b: PlaceMatch): boolean {
   return a.title.text === b.title.text && a.region === b.region && a.countryName === b.countryName;
+}
+
+/** False for a stop word and for a word with a digit, such as a postcode. */
+function isNameWord(word: string): boolean {
+  return !STOP_WORDS.includes(word) && !/\d/.test(word);
 }
 
 export function searchPlaces(index: PlaceIndex, query: string): SearchOutcome {
@@ -21,7 +27,10 @@ export function searchPlaces(index: PlaceIndex, query: string): SearchOutcome {
   const words = foldWords(query.normalize('NFC'));
   if (words.join('').length < MIN_LETTERS) return { kind: 'tooShort' };
 
-  const candidates = rankPlaces(index, words);
+  let candidates = rankPlaces(index, words);
+  const nameWords = words.filter(isNameWord);
+  const canRetry = nameWords.length < words.length && nameWords.join('').length >= MIN_LETTERS;
+  if (candidates.length === 0 && canRetry) candidates = rankPlaces(index, nameWords);
   const [best] = candidates;
   if (!best) return { kind: 'none' };
 
