@@ -129,3 +129,34 @@ test('live weather uses the browser’s own fetch, clock and connection', async 
   await expect(page.getByRole('alert')).toHaveCount(0);
   expect(requests).toBe(1);
 });
+
+test('a widget tap scrolls Home back to the advice', async ({ app }) => {
+  await app.setUp();
+  await app.id('updated').scrollIntoViewIfNeeded();
+  await expect(app.id('outfit-card')).not.toBeInViewport();
+
+  await app.id('dev-panel').click();
+  await app.id('widget-small').getByText('Oslo').click();
+
+  await expect(app.id('outfit-card')).toBeInViewport({ ratio: 1 });
+});
+
+test('after the out hours, Home mentions an umbrella while it rains', async ({ app }) => {
+  await app.setUp();
+  await app.id('out-hours').click();
+  await app.pick('End', '2 PM');
+  await app.tap('Save');
+
+  await app.moveClock('15:00');
+
+  await expect(app.text('It’s wet out, so add an umbrella')).toBeVisible();
+});
+
+test('Settings warns when the alert time is after the out start', async ({ app }) => {
+  await app.setUp('Oslo', { withAlert: true });
+  await app.tap('Settings');
+
+  await app.pick('Hour', '9 AM');
+
+  await expect(app.text('That’s after you head out at 8 AM.')).toBeVisible();
+});

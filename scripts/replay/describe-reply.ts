@@ -7,7 +7,7 @@ import { defaultSettings } from '@/features/settings/domain/settings';
 import { addDays, dateAt, instantAt, type Instant } from '@/lib/time';
 import { copy } from '@/localization/copy';
 import { dotted, formatTime } from '@/localization/format';
-import { homeContent, type HomeContent } from '@/screens/home/content/home-content';
+import { buildHomeContent, type HomeContent } from '@/screens/home/content/home-content';
 import type { WeekRow } from '@/screens/home/content/week-rows';
 
 /** A KMA reply names only its grid cell, and the position decides only day or night icons. */
@@ -23,7 +23,7 @@ export function describeReply(text: string, zone: string, at?: string): string {
   const forecast = { ...reply, fetchedAt: now, receipt: null };
   const situation: Situation = { zone, forecast, settings: defaultSettings };
   const contentFor = (day: Day): HomeContent | undefined =>
-    homeContent(situation, day, { now, phoneZone: zone });
+    buildHomeContent(situation, day, { now, phoneZone: zone });
 
   const stamp = `${dateAt(now, zone)} ${formatTime(now, zone)} in ${zone}`;
   const [today, tomorrow] = [contentFor('today'), contentFor('tomorrow')];
@@ -62,7 +62,7 @@ function parseTime(text: string, first: Instant, zone: string): Instant {
 function dayLines({ day, temperature, range, advice, outlook }: HomeContent): string[] {
   const bring = advice.bring.map((line) => dotted(line.title, line.reason, line.detail));
   if (outlook === 'unknown') bring.push(copy.home.rainUnknown.title);
-  if (outlook === 'dry' && bring.length === 0) bring.push(copy.home.nothingExtra.title);
+  if (outlook === 'dry' && bring.length === 0) bring.push(copy.home.noRain.title);
   return [
     '',
     dotted(copy.calendar[day], temperature, range, advice.comparison?.text),

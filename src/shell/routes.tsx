@@ -1,8 +1,7 @@
 import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
-import { dateViewed } from '@/features/advice/application/viewed-date-slice';
-import { placeOpened } from '@/features/places/application/places-slice';
+import { showLinkedPlace } from '@/features/advice/application/home-view-slice';
 import { goHome } from '@/screens/go-home';
 import { selectSetupStep } from '@/screens/onboarding/select-setup-step';
 import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
@@ -17,8 +16,7 @@ export function Routes(): ReactElement {
   useEffect(
     () =>
       alerts.onTapped(({ placeId, placeDate }) => {
-        dispatch(placeOpened(placeId));
-        dispatch(dateViewed(placeDate));
+        dispatch(showLinkedPlace(placeId, placeDate));
         if (router.canDismiss()) goHome();
       }),
     [alerts, dispatch],

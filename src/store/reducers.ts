@@ -1,7 +1,7 @@
 import type { StateFromReducersMapObject, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
+import { homeViewSlice } from '@/features/advice/application/home-view-slice';
 import { overridesSlice } from '@/features/advice/application/overrides-slice';
-import { viewedDateSlice } from '@/features/advice/application/viewed-date-slice';
 import { permissionSlice } from '@/features/alerts/application/permission-slice';
 import { deviceSlice, type Thunk } from '@/features/device/application/device-slice';
 import { forecastSlice } from '@/features/forecast/application/forecast-slice';
@@ -17,7 +17,7 @@ export const reducers = {
   forecasts: forecastSlice.reducer,
   loadingPlaceIds: loadingSlice.reducer,
   overrides: overridesSlice.reducer,
-  viewedDate: viewedDateSlice.reducer,
+  homeView: homeViewSlice.reducer,
   alertPermission: permissionSlice.reducer,
 };
 

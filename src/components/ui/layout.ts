@@ -3,9 +3,14 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '@/theme/metrics';
 
 const NARROW_PHONE = 360;
+const SHORT_SCREEN_MAX_HEIGHT = 700;
 
 export function useIsNarrow(): boolean {
   return useWindowDimensions().width < NARROW_PHONE;
+}
+
+export function useIsShort(): boolean {
+  return useWindowDimensions().height <= SHORT_SCREEN_MAX_HEIGHT;
 }
 
 export function useGutter(): number {

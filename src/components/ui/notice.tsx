@@ -11,29 +11,35 @@ import { copy } from '@/localization/copy';
 import { corner, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/scheme-context';
 
-type Props = Readonly<{ icon: IconName; title: string; detail?: string; onRetry?: () => void }>;
+type Props = Readonly<{
+  icon: IconName;
+  title: string;
+  detail?: string;
+  tone?: 'warning' | 'accent';
+  onRetry?: () => void;
+}>;
 
-export function Notice({ icon, title, detail, onRetry }: Props): ReactElement {
+export function Notice({ icon, title, detail, tone = 'warning', onRetry }: Props): ReactElement {
   useAnnouncement(title);
   return (
     <View
       role="alert"
-      style={[layout.row, styles.notice, { backgroundColor: usePalette().warningWash }]}
+      style={[layout.row, styles.notice, { backgroundColor: usePalette()[`${tone}Wash`] }]}
     >
-      <Icon name={icon} tone="warning" />
+      <Icon name={icon} tone={tone} />
       <View style={styles.words}>
-        <Type as="smallStrong" tone="warning">
+        <Type as="smallStrong" tone={tone}>
           {title}
         </Type>
         {detail ? (
-          <Type as="small" tone="warning">
+          <Type as="small" tone={tone}>
             {detail}
           </Type>
         ) : null}
       </View>
       {onRetry && (
         <Tap onPress={() => onRetry()}>
-          <Type as="smallStrong" tone="warning" isCentred style={styles.retry}>
+          <Type as="smallStrong" tone={tone} isCentred style={styles.retry}>
             {copy.actions.retry}
           </Type>
         </Tap>

@@ -22,7 +22,7 @@ export function NumberPicker(props: Props): ReactElement {
   const { label, from, to, step = 1, value, format, onChange, isInvalid } = props;
   const palette = usePalette();
   const colours = { color: palette.ink, backgroundColor: palette.card };
-  const borderColor = isInvalid ? palette.danger : palette.outline;
+  const borderColor = isInvalid ? palette.warning : palette.outline;
   const values = Array.from({ length: (to - from) / step + 1 }, (_, index) => from + index * step);
   return (
     <View style={styles.field}>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,12 +12,18 @@ import { layout, useGutter } from '@/components/ui/layout';
 import { space } from '@/theme/metrics';
 
 type Props = PropsWithChildren<
-  Readonly<{ header?: ReactNode; footer?: ReactNode; testID?: string }> &
+  Readonly<{
+    header?: ReactNode;
+    footer?: ReactNode;
+    scrollRef?: Ref<ScrollView>;
+    testID?: string;
+  }> &
     Pick<ScrollViewProps, 'refreshControl'>
 >;
 
 /** A screen whose content scrolls between a fixed header and footer, clear of bars and keyboard. */
-export function Page({ header, footer, refreshControl, testID, children }: Props): ReactElement {
+export function Page(props: Props): ReactElement {
+  const { header, footer, refreshControl, scrollRef, testID, children } = props;
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
   const paddingBottom = space.xl + (footer ? 0 : insets.bottom);
@@ -30,6 +36,8 @@ export function Page({ header, footer, refreshControl, testID, children }: Props
     >
       {header}
       <ScrollView
+        ref={scrollRef}
+        keyboardDismissMode="interactive"
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter, paddingBottom }]}

@@ -1,18 +1,25 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { layout } from '@/components/ui/layout';
 import { Type } from '@/components/ui/type';
 import { space } from '@/theme/metrics';
 
-export function Section({
-  title,
-  children,
-}: PropsWithChildren<Readonly<{ title: string }>>): ReactElement {
+type Props = PropsWithChildren<Readonly<{ title: string; caption?: string }>>;
+
+export function Section({ title, caption, children }: Props): ReactElement {
   return (
     <View style={styles.section}>
-      <Type as="subheading" heading={2}>
-        {title}
-      </Type>
+      <View style={layout.spread}>
+        <Type as="subheading" heading={2}>
+          {title}
+        </Type>
+        {caption ? (
+          <Type as="small" tone="inkSoft">
+            {caption}
+          </Type>
+        ) : null}
+      </View>
       {children}
     </View>
   );

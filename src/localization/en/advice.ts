@@ -4,7 +4,7 @@ export const advice = {
     1: {
       name: 'Padded coat',
       phrase: 'A padded coat',
-      items: ['padded coat', 'scarf', 'thick knit', 'lined trousers'],
+      items: ['padded coat', 'scarf', 'knit', 'lined jeans'],
     },
     2: { name: 'Wool coat', phrase: 'A wool coat', items: ['wool coat', 'knit', 'long trousers'] },
     3: {

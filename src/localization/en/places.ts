@@ -6,7 +6,7 @@ export const places = {
     loading: 'Loading places',
     tooShort: 'Type at least two letters.',
     none: 'No place found',
-    noneHint: 'Check the spelling, or try a nearby town.',
+    noneHint: 'Check the spelling, or try a nearby town. Search by name, not by postcode.',
     tooLong: (limit: number) => `That is too long for a place name. Use up to ${limit} characters.`,
     namesakes: 'More places share this name. Add a region or country to narrow it down.',
     failed: 'The place list didn’t load.',
@@ -20,7 +20,8 @@ export const places = {
     },
     hours: {
       title: 'When are you out?',
-      explanation: 'The advice covers only these hours. You can change them any day.',
+      explanation: (place: string) =>
+        `The advice for ${place} covers only these hours. You can change them any day.`,
     },
     alert: {
       title: 'Want a morning alert?',

@@ -16,6 +16,7 @@ export const settings = {
     eveningAlertHint: 'Tomorrow’s outfit, the evening before',
     hour: 'Hour',
     minute: 'Minute',
+    afterOutStart: (time: string) => `That’s after you head out at ${time}.`,
     nextAlert: (when: string) => `Next alert · ${when}`,
     fallbackHint:
       'Your outfit is added nearer the time, if Coatcheck can refresh the forecast first.',

@@ -22,23 +22,33 @@ const BADGES: Record<Kind, [IconName, 'accent' | 'rain' | 'warmth' | 'warning']>
   mask: ['mask', 'warning'],
   dry: ['check', 'accent'],
   unknown: ['info', 'warning'],
-  over: ['moon', 'accent'],
+  over: ['clock', 'accent'],
 };
 
 export function AdviceRow({ kind, title, reason, detail }: Props): ReactElement {
   const [icon, tone] = BADGES[kind];
   const backgroundColor = usePalette()[`${tone}Wash`];
-  const isRain = kind === 'umbrella';
   return (
     <View accessible style={layout.row}>
       <View style={[styles.badge, { backgroundColor }]}>
         <Icon name={icon} size={22} tone={tone} />
       </View>
       <View style={layout.fill}>
-        <Type as="strong">{title}</Type>
-        <Type as={isRain ? 'smallStrong' : 'small'} tone={isRain ? 'rain' : 'inkSoft'}>
-          {reason}
-        </Type>
+        {kind === 'umbrella' ? (
+          <Type as="strong">
+            {`${title} · `}
+            <Type as="strong" tone="rain">
+              {reason}
+            </Type>
+          </Type>
+        ) : (
+          <>
+            <Type as="strong">{title}</Type>
+            <Type as="small" tone="inkSoft">
+              {reason}
+            </Type>
+          </>
+        )}
         {detail ? (
           <Type as="small" tone="inkSoft">
             {detail}

@@ -9,11 +9,16 @@ import type { HomeContent } from '@/screens/home/content/home-content';
 
 type Props = Readonly<{ content: HomeContent; onSeeTomorrow: () => void }>;
 
-export function BringCard({ content: { advice, outlook }, onSeeTomorrow }: Props): ReactElement {
+export function BringCard({ content, onSeeTomorrow }: Props): ReactElement {
+  const { advice, outlook, isWetNow } = content;
   if (outlook === 'over') {
     return (
       <Card>
-        <AdviceRow kind="over" {...copy.home.hoursOver} />
+        <AdviceRow
+          kind="over"
+          {...copy.home.hoursOver}
+          detail={isWetNow ? copy.home.wetAfterHours : undefined}
+        />
         <Button label={copy.home.seeTomorrow} onPress={onSeeTomorrow} />
       </Card>
     );
@@ -28,7 +33,7 @@ export function BringCard({ content: { advice, outlook }, onSeeTomorrow }: Props
       ))}
       {outlook === 'unknown' && <AdviceRow kind="unknown" {...copy.home.rainUnknown} />}
       {outlook === 'dry' && advice.bring.length === 0 && (
-        <AdviceRow kind="dry" {...copy.home.nothingExtra} />
+        <AdviceRow kind="dry" {...copy.home.noRain} />
       )}
     </Card>
   );

@@ -11,7 +11,7 @@ import { isCacheFresh } from '@/features/forecast/domain/freshness';
 import type { Place } from '@/features/places/domain/place';
 import { copy } from '@/localization/copy';
 import { BringCard } from '@/screens/home/bring-card';
-import { homeContent } from '@/screens/home/content/home-content';
+import { buildHomeContent } from '@/screens/home/content/home-content';
 import { Details } from '@/screens/home/details';
 import { Hero } from '@/screens/home/hero';
 import { OutfitCard } from '@/screens/home/outfit-card';
@@ -27,7 +27,7 @@ export function DayView({ place, day, onRefresh, onSeeTomorrow }: Props): ReactE
   const isLoading = useAppSelector((state) => state.loadingPlaceIds.includes(place.id));
   const hasFailed = useAppSelector((state) => place.id in state.forecasts.failuresByPlace);
   const situation = useAppSelector((state) => selectSituation(state, place));
-  const content = situation && homeContent(situation, day, time);
+  const content = situation && buildHomeContent(situation, day, time);
   // The advice is painted first; the long part below the fold follows a moment later.
   const details = useDeferredValue(content ?? null, null);
   const trouble = isOnline ? 'failed' : 'offline';

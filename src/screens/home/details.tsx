@@ -30,7 +30,7 @@ export function Details({ content, isLoading, onRefresh }: Props): ReactElement 
           </Type>
         </Card>
       ) : null}
-      <Section title={copy.home.throughTheDay}>
+      <Section title={copy.home.throughTheDay} caption={copy.home.feelsLikeCaption}>
         <OutfitStrip slots={content.slots} />
       </Section>
       {content.hours.length > 0 && (

@@ -11,7 +11,8 @@ import { ConditionIcon } from '@/features/forecast/presentation/condition-icon';
 import { copy } from '@/localization/copy';
 import type { HomeContent } from '@/screens/home/content/home-content';
 import { useAppSelector } from '@/store/hooks';
-import { space } from '@/theme/metrics';
+import { corner, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/scheme-context';
 
 const TREND_TONES = { warmer: 'warmth', colder: 'rain', same: 'inkSoft' } as const;
 
@@ -51,13 +52,24 @@ export function Hero({ content }: Readonly<{ content: HomeContent }>): ReactElem
             height={height}
           />
         ) : (
-          <GarmentIcon testID="outfit-icon" level={advice.level} size={height * 0.68} />
+          <View>
+            <GarmentIcon testID="outfit-icon" level={advice.level} size={height * 0.68} />
+            {advice.rain ? <UmbrellaBadge /> : null}
+          </View>
         )}
         <Type testID="feels-like" as="smallStrong" isCentred>
           {feelsLike}
           {cause ? <Type as="small" tone="inkSoft">{`\n${cause}`}</Type> : null}
         </Type>
       </View>
+    </View>
+  );
+}
+
+function UmbrellaBadge(): ReactElement {
+  return (
+    <View style={[styles.umbrellaBadge, { backgroundColor: usePalette().rainWash }]}>
+      <Icon name="umbrella" size={26} tone="rain" />
     </View>
   );
 }
@@ -78,4 +90,11 @@ const styles = StyleSheet.create({
   hero: { flexDirection: 'row', alignItems: 'center' },
   weather: { flex: 1, gap: space.xs },
   figure: { alignItems: 'center', gap: 2 },
+  umbrellaBadge: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    padding: space.s,
+    borderRadius: corner.round,
+  },
 });

@@ -1,44 +1,28 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useGutter } from '@/components/ui/layout';
 import { RoundButton } from '@/components/ui/round-button';
 import { Tap } from '@/components/ui/tap';
 import { Type } from '@/components/ui/type';
-import { placeOpened } from '@/features/places/application/places-slice';
-import { MAX_PLACES, type Place } from '@/features/places/domain/place';
+import { placeOpened, selectActivePlace } from '@/features/places/application/places-slice';
+import { getPlaceLabel, MAX_PLACES } from '@/features/places/domain/place';
 import { copy } from '@/localization/copy';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { corner, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/scheme-context';
 
-export function HomeHeader({ activeId }: Readonly<{ activeId: string }>): ReactElement {
+export function HomeHeader(): ReactElement {
   const places = useAppSelector((state) => state.places.saved);
   const gutter = useGutter();
-  const chips = useRef<ScrollView>(null);
-  // A sliver of the chip before stays in view, to show that the row scrolls.
-  const reveal = (x: number): void =>
-    chips.current?.scrollTo({ x: x - gutter - space.l, animated: false });
   return (
-    <View style={[styles.header, { paddingRight: gutter - space.m }]}>
-      <ScrollView
-        ref={chips}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        role="tablist"
-        aria-label={copy.home.placeChips}
-        contentContainerStyle={[styles.chips, { paddingLeft: gutter }]}
-      >
+    <View style={[styles.header, { paddingLeft: gutter, paddingRight: gutter - space.m }]}>
+      <View role="tablist" aria-label={copy.home.placeChips} style={styles.chips}>
         {places.map((place) => (
-          <PlaceChip
-            key={place.id}
-            place={place}
-            isActive={place.id === activeId}
-            onActive={reveal}
-          />
+          <PlaceChip key={place.id} placeId={place.id} label={getPlaceLabel(place, places)} />
         ))}
-      </ScrollView>
+      </View>
       <RoundButton
         icon={places.length < MAX_PLACES ? 'add' : 'list'}
         label={copy.home.managePlaces}
@@ -53,30 +37,28 @@ export function HomeHeader({ activeId }: Readonly<{ activeId: string }>): ReactE
   );
 }
 
-type ChipProps = Readonly<{ place: Place; isActive: boolean; onActive: (x: number) => void }>;
-
-function PlaceChip({ place, isActive, onActive }: ChipProps): ReactElement {
+function PlaceChip({ placeId, label }: Readonly<{ placeId: string; label: string }>): ReactElement {
   const dispatch = useAppDispatch();
   const { action, card, line } = usePalette();
-  const [x, setX] = useState(0);
-
-  useEffect(() => {
-    if (isActive) onActive(x);
-  }, [isActive, onActive, x]);
-
+  const isActive = useAppSelector((state) => selectActivePlace(state)?.id === placeId);
+  // When the chips overflow, long labels are truncated first, and the active label least.
+  const flexShrink = isActive ? label.length : label.length ** 2;
   return (
     <Tap
       role="tab"
       aria-selected={isActive}
-      onPress={() => dispatch(placeOpened(place.id))}
-      onLayout={({ nativeEvent }) => setX(nativeEvent.layout.x)}
+      onPress={() => dispatch(placeOpened(placeId))}
       style={[
         styles.chip,
-        { backgroundColor: isActive ? action : card, borderColor: isActive ? action : line },
+        {
+          flexShrink,
+          backgroundColor: isActive ? action : card,
+          borderColor: isActive ? action : line,
+        },
       ]}
     >
-      <Type as="smallStrong" tone={isActive ? 'onAction' : 'ink'} numberOfLines={1}>
-        {place.name}
+      <Type as="smallStrong" tone={isActive ? 'onAction' : 'ink'} numberOfLines={1} isCentred>
+        {label}
       </Type>
     </Tap>
   );
@@ -84,6 +66,6 @@ function PlaceChip({ place, isActive, onActive }: ChipProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.s },
-  chips: { gap: 6, paddingRight: space.xs },
-  chip: { maxWidth: 190, paddingHorizontal: space.l, borderWidth: 1, borderRadius: corner.round },
+  chips: { flex: 1, flexDirection: 'row', gap: 6 },
+  chip: { minWidth: 56, paddingHorizontal: space.m, borderWidth: 1, borderRadius: corner.round },
 });

@@ -1,13 +1,13 @@
-import { useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { RefreshControl, type ScrollView } from 'react-native';
 
 import { Page } from '@/components/ui/page';
 import { Segments } from '@/components/ui/segments';
 import { adFreeTimeLeft } from '@/features/ads/domain/ad-free';
-import { dateViewed } from '@/features/advice/application/viewed-date-slice';
-import { dateOf } from '@/features/advice/domain/situation';
+import { selectViewedDay, showDay } from '@/features/advice/application/home-view-slice';
 import { refreshForecast } from '@/features/forecast/application/refresh-forecast';
 import type { Place } from '@/features/places/domain/place';
+import { dateAt } from '@/lib/time';
 import { copy } from '@/localization/copy';
 import { DayView } from '@/screens/home/day-view';
 import { HomeHeader } from '@/screens/home/home-header';
@@ -18,16 +18,20 @@ const DAYS = { today: copy.calendar.today, tomorrow: copy.calendar.tomorrow };
 
 export function HomeScreen({ place }: Readonly<{ place: Place }>): ReactElement {
   const dispatch = useAppDispatch();
-  const { accent } = usePalette();
+  const { accent, card } = usePalette();
   const { ads } = useServices();
   const isAdFree = useAppSelector(
     ({ settings, device }) => !!adFreeTimeLeft(settings, device.time.now),
   );
-  const tomorrow = useAppSelector(({ device }) =>
-    dateOf('tomorrow', device.time.now, place.timeZone),
-  );
-  const day = useAppSelector((state) => (state.viewedDate === tomorrow ? 'tomorrow' : 'today'));
+  const day = useAppSelector(selectViewedDay);
+  const phoneDate = useAppSelector(({ device }) => dateAt(device.time.now, device.time.phoneZone));
+  const linkOpenCount = useAppSelector((state) => state.homeView.linkOpenCount);
+  const scrollRef = useRef<ScrollView>(null);
   const [isPulled, setIsPulled] = useState(false);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [phoneDate, linkOpenCount]);
 
   const refresh = (): Promise<void> => dispatch(refreshForecast(place, { isManual: true }));
 
@@ -40,22 +44,31 @@ export function HomeScreen({ place }: Readonly<{ place: Place }>): ReactElement 
   return (
     <Page
       testID="home"
-      header={<HomeHeader activeId={place.id} />}
+      header={<HomeHeader />}
+      scrollRef={scrollRef}
       footer={ads && !isAdFree && <ads.Banner />}
-      refreshControl={<RefreshControl refreshing={isPulled} onRefresh={pull} tintColor={accent} />}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulled}
+          onRefresh={pull}
+          tintColor={accent}
+          colors={[accent]}
+          progressBackgroundColor={card}
+        />
+      }
     >
       <Segments
         isTabs
         label={copy.home.dayTabs}
         options={DAYS}
         value={day}
-        onChange={(chosen) => dispatch(dateViewed(chosen === 'tomorrow' ? tomorrow : null))}
+        onChange={(selectedDay) => dispatch(showDay(place, selectedDay))}
       />
       <DayView
         place={place}
         day={day}
         onRefresh={refresh}
-        onSeeTomorrow={() => dispatch(dateViewed(tomorrow))}
+        onSeeTomorrow={() => dispatch(showDay(place, 'tomorrow'))}
       />
     </Page>
   );

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 
-import { dateViewed } from '@/features/advice/application/viewed-date-slice';
+import { showLinkedPlace } from '@/features/advice/application/home-view-slice';
 import { refreshForecast } from '@/features/forecast/application/refresh-forecast';
-import { placeOpened, selectFollowedPlace } from '@/features/places/application/places-slice';
+import { selectFollowedPlace } from '@/features/places/application/places-slice';
 import { goHome } from '@/screens/go-home';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
@@ -13,8 +13,7 @@ export function WidgetLanding(): null {
 
   useFocusEffect(() => {
     if (place) {
-      dispatch(placeOpened(place.id));
-      dispatch(dateViewed(null));
+      dispatch(showLinkedPlace(place.id));
       void dispatch(refreshForecast(place, { isManual: true }));
     }
     goHome();

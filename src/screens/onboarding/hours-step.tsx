@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/ui/card';
+import { getFullPlaceName, type Place } from '@/features/places/domain/place';
 import { usualHoursChanged } from '@/features/settings/application/settings-slice';
 import { isValidOutHours, type OutHours } from '@/features/settings/domain/out-hours';
 import { usualOutHours } from '@/features/settings/domain/settings';
@@ -11,9 +12,9 @@ import { DayBar } from '@/screens/out-hours/day-bar';
 import { HoursFields } from '@/screens/out-hours/hours-fields';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-type Props = Readonly<{ onBack: () => void; onDone: () => void }>;
+type Props = Readonly<{ place: Place; onBack: () => void; onDone: () => void }>;
 
-export function HoursStep({ onBack, onDone }: Props): ReactElement {
+export function HoursStep({ place, onBack, onDone }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const [draft, setDraft] = useState(usualOutHours(useAppSelector((state) => state.settings)));
 
@@ -25,7 +26,8 @@ export function HoursStep({ onBack, onDone }: Props): ReactElement {
   return (
     <StepFrame
       number={2}
-      {...copy.setup.hours}
+      title={copy.setup.hours.title}
+      explanation={copy.setup.hours.explanation(getFullPlaceName(place))}
       actions={{ onBack, onContinue: onDone, canContinue: isValidOutHours(draft) }}
     >
       <Card>

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { useIsShort } from '@/components/ui/layout';
 import { Type } from '@/components/ui/type';
 import { saveOnlyMatch } from '@/features/places/application/save-match';
 import type { PlaceMatch } from '@/features/places/domain/search-outcome';
@@ -15,6 +16,9 @@ export function PlaceStep({ onDone }: Readonly<{ onDone: () => void }>): ReactEl
   // After the last place is deleted, this step stands alone.
   const isAlone = useAppSelector((state) => state.settings.setupStep === 'done');
   const chosen = useAppSelector((state) => state.places.saved[0]);
+  const [query, setQuery] = useState('');
+  // On a short screen, the results need the intro's space to fit above the keyboard.
+  const isCompact = useIsShort() && query !== '';
 
   function pick(match: PlaceMatch): void {
     dispatch(saveOnlyMatch(match));
@@ -22,8 +26,8 @@ export function PlaceStep({ onDone }: Readonly<{ onDone: () => void }>): ReactEl
   }
 
   return (
-    <StepFrame number={isAlone ? undefined : 1} {...copy.setup.place}>
-      <PlaceSearch onPick={pick}>
+    <StepFrame number={isAlone ? undefined : 1} isCompact={isCompact} {...copy.setup.place}>
+      <PlaceSearch query={query} onQueryChange={setQuery} onPick={pick}>
         {chosen ? (
           <Button label={copy.setup.keep(chosen.name)} look="soft" onPress={onDone} />
         ) : (

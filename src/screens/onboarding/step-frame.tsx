@@ -20,19 +20,32 @@ type Actions = Readonly<{
 }>;
 
 type Props = PropsWithChildren<
-  Readonly<{ number?: number; title: string; explanation: string; actions?: Actions }>
+  Readonly<{
+    number?: number;
+    title: string;
+    explanation: string;
+    actions?: Actions;
+    /** Reduces the intro to a small title. */
+    isCompact?: boolean;
+  }>
 >;
 
-export function StepFrame({ number, title, explanation, actions, children }: Props): ReactElement {
+export function StepFrame(props: Props): ReactElement {
+  const { number, title, explanation, actions, isCompact, children } = props;
   return (
     <Page footer={actions && <StepActions {...actions} />}>
-      <View style={styles.intro}>
-        {number !== undefined && <Counter number={number} />}
+      <View style={!isCompact && styles.intro}>
+        {!isCompact && number !== undefined && <Counter number={number} />}
         {/* On the step with no actions, the search field takes the focus. */}
-        <Type ref={actions && focusForScreenReader} as="heading" heading={1} style={styles.title}>
+        <Type
+          ref={actions && focusForScreenReader}
+          as={isCompact ? 'strong' : 'heading'}
+          heading={1}
+          style={styles.title}
+        >
           {title}
         </Type>
-        <Type tone="inkSoft">{explanation}</Type>
+        {!isCompact && <Type tone="inkSoft">{explanation}</Type>}
       </View>
       {children}
     </Page>

@@ -1,20 +1,20 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsShort } from '@/components/ui/layout';
 import type { OutfitLevel } from '@/features/advice/domain/outfit-level';
 import { Character } from '@/features/advice/presentation/character';
 import { space } from '@/theme/metrics';
-
-const SHORT_PHONE = 700;
 
 type Props = PropsWithChildren<Readonly<{ level: OutfitLevel; hasUmbrella?: boolean }>>;
 
 /** Fills the room that a step leaves free. A short phone has none. */
 export function StepPicture({ level, hasUmbrella = false, children }: Props): ReactElement {
   const { height } = useWindowDimensions();
+  const isShort = useIsShort();
   return (
     <View style={styles.picture}>
-      {(children || height > SHORT_PHONE) && (
+      {(children || !isShort) && (
         <Character level={level} hasUmbrella={hasUmbrella} height={Math.min(260, height * 0.29)} />
       )}
       {children}

@@ -33,7 +33,13 @@ export function HoursFields({ hours, onChange }: Props): ReactElement {
           isInvalid={!isValid}
         />
       </View>
-      {!isValid && <Notice icon="warning" title={copy.outHours.endTooEarly} />}
+      {!isValid && (
+        <Notice
+          icon="warning"
+          title={copy.outHours.endTooEarly}
+          detail={copy.outHours.overnightHint}
+        />
+      )}
     </View>
   );
 }

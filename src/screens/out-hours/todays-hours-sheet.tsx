@@ -9,11 +9,12 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { Tap } from '@/components/ui/tap';
 import { Type } from '@/components/ui/type';
 import { setTodaysHours } from '@/features/advice/application/overrides-slice';
-import { presetsFor } from '@/features/advice/domain/presets';
+import { listPresets } from '@/features/advice/domain/presets';
 import type { Place } from '@/features/places/domain/place';
 import { usualHoursChanged } from '@/features/settings/application/settings-slice';
 import { isValidOutHours, type OutHours } from '@/features/settings/domain/out-hours';
 import { usualOutHours } from '@/features/settings/domain/settings';
+import { wallMinutesAt } from '@/lib/time';
 import { copy } from '@/localization/copy';
 import { formatHourSpan } from '@/localization/format';
 import { HoursFields } from '@/screens/out-hours/hours-fields';
@@ -27,6 +28,9 @@ export function TodaysHoursSheet({ place, hours, onClose }: Props): ReactElement
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const usual = usualOutHours(useAppSelector((state) => state.settings));
+  const currentHour = useAppSelector(({ device }) =>
+    Math.floor(wallMinutesAt(device.time.now, place.timeZone) / 60),
+  );
   const [draft, setDraft] = useState(hours);
   const [isOnlyToday, setIsOnlyToday] = useState(true);
 
@@ -43,7 +47,7 @@ export function TodaysHoursSheet({ place, hours, onClose }: Props): ReactElement
           {copy.outHours.inOneTap}
         </Type>
         <View style={styles.presets}>
-          {presetsFor(hours, usual).map((preset) => (
+          {listPresets(hours, usual, currentHour).map((preset) => (
             <Tap
               key={preset.kind}
               onPress={() => save(preset.hours, false)}

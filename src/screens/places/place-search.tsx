@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { MAX_PLACES } from '@/features/places/domain/place';
@@ -9,14 +9,19 @@ import { SearchResults } from '@/screens/places/search-results';
 import { usePlaceSearch } from '@/screens/places/use-place-search';
 import { useAppSelector, useServices } from '@/store/hooks';
 
-type Props = PropsWithChildren<Readonly<{ onPick: (match: PlaceMatch) => void }>>;
+type Props = PropsWithChildren<
+  Readonly<{
+    query: string;
+    onQueryChange: (query: string) => void;
+    onPick: (match: PlaceMatch) => void;
+  }>
+>;
 
 /** The search field and its results. The children show while nothing is typed. */
-export function PlaceSearch({ onPick, children }: Props): ReactElement {
+export function PlaceSearch({ query, onQueryChange, onPick, children }: Props): ReactElement {
   const { loadPlaceSearch } = useServices();
   const isFull = useAppSelector((state) => state.places.saved.length >= MAX_PLACES);
   const state = usePlaceSearch(!isFull);
-  const [query, setQuery] = useState('');
 
   // Enter can come before the list has loaded. If it fails to load, the results say so.
   async function pickFirst(text: string): Promise<void> {
@@ -30,11 +35,16 @@ export function PlaceSearch({ onPick, children }: Props): ReactElement {
       <SearchField
         hasText={query !== ''}
         isDisabled={isFull}
-        onChange={setQuery}
+        onChange={onQueryChange}
         onSubmit={pickFirst}
       />
       {isFull && (
-        <Notice icon="info" title={copy.places.limit(MAX_PLACES)} detail={copy.places.limitHint} />
+        <Notice
+          icon="info"
+          tone="accent"
+          title={copy.places.limit(MAX_PLACES)}
+          detail={copy.places.limitHint}
+        />
       )}
       {isFull || query.trim() === '' ? (
         children

@@ -19,6 +19,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 export function PlacesScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const places = useAppSelector((state) => state.places.saved);
+  const [query, setQuery] = useState('');
   const [toConfirm, setToConfirm] = useState<Place>();
 
   function add(match: PlaceMatch): void {
@@ -33,7 +34,7 @@ export function PlacesScreen(): ReactElement {
 
   return (
     <Page header={<PageHeader title={copy.places.title} />}>
-      <PlaceSearch onPick={add}>
+      <PlaceSearch query={query} onQueryChange={setQuery} onPick={add}>
         {places.map((place, index) => (
           <SwipeToDelete key={place.id} onDelete={() => remove(place)}>
             {(isSwiped) => (

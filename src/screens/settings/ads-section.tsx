@@ -9,20 +9,21 @@ import { adFreeTimeLeft, type RewardedAds } from '@/features/ads/domain/ad-free'
 import { copy } from '@/localization/copy';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-type Props = Readonly<{ rewarded: RewardedAds; onNoReward: (reason: string) => void }>;
+type Props = Readonly<{ rewarded: RewardedAds; onMessageChange: (message?: string) => void }>;
 
-export function AdsSection({ rewarded, onNoReward }: Props): ReactElement {
+export function AdsSection({ rewarded, onMessageChange }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const timeLeft = useAppSelector(({ settings, device }) =>
     adFreeTimeLeft(settings, device.time.now),
   );
   const [isWatching, setIsWatching] = useState(false);
 
-  async function watch(): Promise<void> {
+  async function playAd(): Promise<void> {
+    onMessageChange(undefined);
     setIsWatching(true);
     const outcome = await dispatch(watchAd(rewarded));
     setIsWatching(false);
-    if (outcome !== 'completed') onNoReward(copy.ads[outcome]);
+    if (outcome !== 'completed') onMessageChange(copy.ads[outcome]);
   }
 
   return (
@@ -32,7 +33,7 @@ export function AdsSection({ rewarded, onNoReward }: Props): ReactElement {
         <Type as="small" tone="inkSoft">
           {copy.ads.hint}
         </Type>
-        <Button label={copy.ads.watch} look="soft" disabled={isWatching} onPress={watch} />
+        <Button label={copy.ads.watch} look="soft" disabled={isWatching} onPress={playAd} />
       </Card>
     </Section>
   );

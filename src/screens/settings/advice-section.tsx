@@ -6,6 +6,7 @@ import { LinkRow } from '@/components/ui/link-row';
 import { Section } from '@/components/ui/section';
 import { Type } from '@/components/ui/type';
 import { SENSITIVITY_OFFSET_C } from '@/features/advice/domain/outfit-level';
+import { getPlaceLabel } from '@/features/places/domain/place';
 import { usualOutHours } from '@/features/settings/domain/settings';
 import { wholeDegreesApart } from '@/lib/temperature';
 import { copy } from '@/localization/copy';
@@ -39,7 +40,7 @@ export function AdviceSection(): ReactElement {
         <Rule />
         <LinkRow
           title={copy.places.title}
-          caption={dotted(...places.map((place) => place.name))}
+          caption={dotted(...places.map((place) => getPlaceLabel(place, places)))}
           onPress={() => router.navigate('/places')}
         />
       </Card>

@@ -41,7 +41,7 @@ export function SettingsScreen(): ReactElement {
           <Choice setting="unit" label={words.unit} options={words.units} />
         </Card>
       </Section>
-      {ads && <AdsSection rewarded={ads.rewarded} onNoReward={setToast} />}
+      {ads && <AdsSection rewarded={ads.rewarded} onMessageChange={setToast} />}
       <SourcesSection />
     </Page>
   );

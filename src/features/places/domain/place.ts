@@ -24,3 +24,13 @@ export type Position = Pick<Place, 'lat' | 'lon'>;
 export function isSameSpot(a: Position, b: Position): boolean {
   return a.lat === b.lat && a.lon === b.lon;
 }
+
+export function getFullPlaceName({ name, region }: Place): string {
+  return region && region !== name ? `${name}, ${region}` : name;
+}
+
+/** The name of `place`, with its region if another of `savedPlaces` has the same name. */
+export function getPlaceLabel(place: Place, savedPlaces: readonly Place[]): string {
+  const isAmbiguous = savedPlaces.some(({ id, name }) => id !== place.id && name === place.name);
+  return isAmbiguous ? getFullPlaceName(place) : place.name;
+}

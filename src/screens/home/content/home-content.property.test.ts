@@ -4,7 +4,7 @@ import { advise } from '@/features/advice/domain/advise';
 import { dayWeather } from '@/features/forecast/domain/day-weather';
 import { mergeForecast } from '@/features/forecast/domain/merge-forecast';
 import { HOUR, instantAt, MINUTE } from '@/lib/time';
-import { homeContent } from '@/screens/home/content/home-content';
+import { buildHomeContent } from '@/screens/home/content/home-content';
 
 import { point, situationOf } from '../../../../test/situations';
 
@@ -78,7 +78,7 @@ test('weather outside the out hours never changes what to wear or bring', () => 
         return hour.time === out.end ? { ...hour, precipMm: others[index].precipMm } : hour;
       });
       const wordsFor = (timeline) => ({
-        ...homeContent(scene.with(timeline), 'today', { now, phoneZone: zone }).advice,
+        ...buildHomeContent(scene.with(timeline), 'today', { now, phoneZone: zone }).advice,
         comparison: undefined,
       });
       expect(wordsFor(changed)).toEqual(wordsFor(hours));
@@ -91,7 +91,7 @@ test('the phone’s zone and the unit never change the advice', () => {
     fc.property(scenes, fc.constantFrom(...DAYS), (scene, [phoneZone]) => {
       const { hours, now, zone } = scene;
       const wordsIn = (where) =>
-        homeContent(scene.with(hours), 'today', { now, phoneZone: where }).advice;
+        buildHomeContent(scene.with(hours), 'today', { now, phoneZone: where }).advice;
       const adviceIn = (unit) => advise(scene.with(hours, { unit }), 'today', now);
       expect(wordsIn(phoneZone)).toEqual(wordsIn(zone));
       expect(adviceIn('F')).toEqual(adviceIn('C'));
@@ -117,7 +117,7 @@ test('no text holds NaN, undefined or -0, even with hours missing', () => {
   fc.assert(
     fc.property(scenes, fc.array(fc.nat(75)), ...choices, (scene, gaps, unit, day) => {
       const hours = scene.hours.filter((_, index) => !gaps.includes(index));
-      const content = homeContent(scene.with(hours, { unit }), day, {
+      const content = buildHomeContent(scene.with(hours, { unit }), day, {
         now: scene.now,
         phoneZone: 'UTC',
       });

@@ -1,10 +1,10 @@
 import { HOUR, instantAt } from '@/lib/time';
-import { homeContent } from '@/screens/home/content/home-content';
+import { buildHomeContent } from '@/screens/home/content/home-content';
 
 import { at, hoursOf, point, situationOf, ZONE } from '../../../../test/situations';
 
 function show(hours, { now = at(7, 10), phoneZone = ZONE, day = 'today', ...options } = {}) {
-  return homeContent(situationOf(hours, options), day, { now, phoneZone });
+  return buildHomeContent(situationOf(hours, options), day, { now, phoneZone });
 }
 
 /** Two hourly days, then steps at 01, 07, 13 and 19 local time, as MET sends them to Oslo. */

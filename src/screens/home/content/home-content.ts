@@ -17,7 +17,7 @@ import { airGradeOf, isAirFresh } from '@/features/forecast/domain/air-grade';
 import type { Condition } from '@/features/forecast/domain/condition';
 import { dayWeather } from '@/features/forecast/domain/day-weather';
 import type { AirReading } from '@/features/forecast/domain/forecast';
-import { presentReading } from '@/features/forecast/domain/timeline';
+import { isWet, presentReading } from '@/features/forecast/domain/timeline';
 import { isSameOutHours, type OutHours } from '@/features/settings/domain/out-hours';
 import { usualOutHours } from '@/features/settings/domain/settings';
 import { copy } from '@/localization/copy';
@@ -44,6 +44,8 @@ export type HomeContent = Readonly<{
   advice: WordedAdvice;
   /** Why Bring may be empty. Once the out hours are over, there is no Bring. */
   outlook: 'wet' | 'dry' | 'unknown' | 'over';
+  /** Whether there is precipitation in the current hour, inside the out hours or not. */
+  isWetNow: boolean;
   outHours: OutHours;
   isOverridden: boolean;
   air?: string;
@@ -55,7 +57,7 @@ export type HomeContent = Readonly<{
 }>;
 
 /** All that Home shows for a day, or nothing if the forecast no longer covers it. */
-export function homeContent(
+export function buildHomeContent(
   situation: Situation,
   day: Day,
   time: PhoneTime,
@@ -83,6 +85,7 @@ export function homeContent(
     feelsLike: wordFeelsLike(reading, settings.unit),
     advice: wordAdvice(advice, situation),
     outlook: advice.rain?.kind ?? 'over',
+    isWetNow: isWet(present),
     outHours,
     isOverridden: !isSameOutHours(outHours, usualOutHours(settings)),
     air: isToday && air && isAirFresh(air, now) ? airText(air) : undefined,
