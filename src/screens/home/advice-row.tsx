@@ -35,12 +35,12 @@ export function AdviceRow({ kind, title, reason, detail }: Props): ReactElement 
       </View>
       <View style={layout.fill}>
         {kind === 'umbrella' ? (
-          <Type as="strong">
-            {`${title} · `}
+          <View style={styles.inlineHeading}>
+            <Type as="strong">{title}</Type>
             <Type as="strong" tone="rain">
               {reason}
             </Type>
-          </Type>
+          </View>
         ) : (
           <>
             <Type as="strong">{title}</Type>
@@ -59,4 +59,7 @@ export function AdviceRow({ kind, title, reason, detail }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ badge: { padding: 9, borderRadius: space.m } });
+const styles = StyleSheet.create({
+  inlineHeading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  badge: { padding: 9, borderRadius: space.m },
+});

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGutter } from '@/components/ui/layout';
 import { RoundButton } from '@/components/ui/round-button';
@@ -12,6 +12,10 @@ import { copy } from '@/localization/copy';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { corner, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/scheme-context';
+
+/** When the chips overflow, labels up to this length keep their width and longer ones shrink. */
+const MAX_FIXED_LABEL_LENGTH = 6;
+const MIN_WIDTH_FOR_FIXED_CHIPS = 375;
 
 export function HomeHeader(): ReactElement {
   const places = useAppSelector((state) => state.places.saved);
@@ -41,8 +45,9 @@ function PlaceChip({ placeId, label }: Readonly<{ placeId: string; label: string
   const dispatch = useAppDispatch();
   const { action, card, line } = usePalette();
   const isActive = useAppSelector((state) => selectActivePlace(state)?.id === placeId);
-  // When the chips overflow, long labels are truncated first, and the active label least.
-  const flexShrink = isActive ? label.length : label.length ** 2;
+  const { width, fontScale } = useWindowDimensions();
+  const canFitThreeFixedChips = width / fontScale >= MIN_WIDTH_FOR_FIXED_CHIPS;
+  const flexShrink = canFitThreeFixedChips && label.length <= MAX_FIXED_LABEL_LENGTH ? 0 : 1;
   return (
     <Tap
       role="tab"

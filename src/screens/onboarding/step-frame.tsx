@@ -34,7 +34,7 @@ export function StepFrame(props: Props): ReactElement {
   const { number, title, explanation, actions, isCompact, children } = props;
   return (
     <Page footer={actions && <StepActions {...actions} />}>
-      <View style={!isCompact && styles.intro}>
+      <View style={isCompact ? styles.compactIntro : styles.intro}>
         {!isCompact && number !== undefined && <Counter number={number} />}
         {/* On the step with no actions, the search field takes the focus. */}
         <Type
@@ -100,6 +100,7 @@ function StepActions({ onBack, onContinue, canContinue = true, onSkip }: Actions
 
 const styles = StyleSheet.create({
   intro: { gap: space.xs, paddingTop: space.l, paddingBottom: space.xs },
+  compactIntro: { paddingTop: space.s },
   title: { outlineStyle: 'solid', outlineWidth: 0 },
   dash: { width: space.xl, height: space.xs, borderRadius: corner.round },
   actions: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.l },
