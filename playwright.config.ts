@@ -3,6 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/find-chromium';
 
 const PORT = 8091;
+export const DEV_SERVER_PORT = 8092;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,9 +19,16 @@ export default defineConfig({
     timezoneId: 'Europe/Oslo',
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: {
-    command: `serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${PORT}`,
-    env: { NO_UPDATE_CHECK: '1' },
-    port: PORT,
-  },
+  webServer: [
+    {
+      command: `serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${PORT}`,
+      env: { NO_UPDATE_CHECK: '1' },
+      port: PORT,
+    },
+    {
+      command: `npm run dev -- --port ${DEV_SERVER_PORT}`,
+      port: DEV_SERVER_PORT,
+      timeout: 180_000,
+    },
+  ],
 });
