@@ -70,6 +70,12 @@ test('an hourly step without its own amount does not borrow the six-hour one', (
   expect(first).toMatchObject({ spanHours: 1, precipMm: null });
 });
 
+test('a step without a symbol code keeps its precipitation amount', () => {
+  const [point] = readNorwayReply(reply(step(1, {}, { next_1_hours: period(2.6, null) })));
+
+  expect(point).toMatchObject({ precipMm: 2.6, symbol: null });
+});
+
 test('every wet symbol code keeps what falls and its thunder', () => {
   for (const strength of ['light', '', 'heavy']) {
     for (const fall of ['rain', 'sleet', 'snow']) {

@@ -4,7 +4,7 @@ const measured = z.number().nullish();
 
 const periodSchema = z
   .object({
-    summary: z.object({ symbol_code: z.string() }).optional(),
+    summary: z.object({ symbol_code: z.string().nullish() }).optional(),
     details: z.object({ precipitation_amount: measured }).optional(),
   })
   .optional();
