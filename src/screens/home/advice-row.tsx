@@ -37,6 +37,9 @@ export function AdviceRow({ kind, title, reason, detail }: Props): ReactElement 
         {kind === 'umbrella' ? (
           <View style={styles.inlineHeading}>
             <Type as="strong">{title}</Type>
+            <Type as="strong" aria-hidden>
+              ·
+            </Type>
             <Type as="strong" tone="rain">
               {reason}
             </Type>
@@ -60,6 +63,6 @@ export function AdviceRow({ kind, title, reason, detail }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  inlineHeading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  inlineHeading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   badge: { padding: 9, borderRadius: space.m },
 });
