@@ -1,4 +1,6 @@
 // A phone made of fakes of the native modules alone. The release entry runs on it unchanged.
+import { randomUUID } from 'node:crypto';
+
 import { sampleResponse } from '../fake-world';
 import { at, ZONE } from '../situations';
 
@@ -42,6 +44,7 @@ function expoModules(phone) {
   return {
     ...notificationModules(phone),
     ExpoGo: null,
+    ExpoCrypto: { randomUUID },
     ExpoLocalization: {
       getCalendars: () => [{ timeZone: phone.zone }],
       getLocales: () => [{ temperatureUnit: 'fahrenheit' }],

@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import { settle } from '../../fake-world';
 import { createPhone } from '../fake-phone';
 import { storedUser } from '../stored-user';
@@ -7,6 +9,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Metro uses this module's source. In the CommonJS build, Babel does not detect the worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+// Jest does not support dynamic import().
+jest.mock('@/features/places/data/load-place-search', () => ({
+  loadPlaceSearch: async () =>
+    jest.requireActual('@/features/places/data/bundled-places').searchBundledPlaces,
+}));
 
 // Each boot loads React afresh, so Testing Library is loaded after it and cleaned up by hand.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
@@ -119,4 +130,23 @@ test('Settings shows no permission warning while both alerts are off', async () 
 
   expect(screen.getByText('Morning alert')).toBeTruthy();
   expect(screen.queryByText('Enable in system settings')).toBeNull();
+});
+
+test('setup leads from a search to the advice', async () => {
+  const fireEvent = await launchOn(createPhone());
+
+  await fireEvent(screen.getByTestId('place-search'), 'changeText', 'Oslo');
+  await fireEvent(screen.getAllByTestId('place-result')[0]);
+  await fireEvent(screen.getByTestId('setup-continue'));
+  await fireEvent(screen.getByTestId('setup-skip'));
+
+  expect(screen.getByTestId('outfit-card')).toBeTruthy();
+});
+
+test('Places lists the saved places', async () => {
+  const fireEvent = await launchOn(createPhone(storedUser()));
+
+  await fireEvent(screen.getByLabelText('Add or manage places'));
+
+  expect(screen.getAllByTestId('saved-place')).toHaveLength(2);
 });
