@@ -18,7 +18,7 @@ export type Slot = Readonly<{
 type Reach = Readonly<{ from?: Instant; through?: Instant }>;
 
 /** An outfit every three hours, for twelve hours or more, from now or from a later time. */
-export function outfitSlots(situation: Situation, now: Instant, reach: Reach = {}): Slot[] {
+export function listOutfitsByTime(situation: Situation, now: Instant, reach: Reach = {}): Slot[] {
   const { zone, settings } = situation;
   const { from = now, through = now } = reach;
   const start = startOfHour(Math.max(from, now), zone);

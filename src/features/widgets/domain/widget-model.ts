@@ -1,7 +1,7 @@
 import { advise } from '@/features/advice/domain/advise';
 import type { OutfitLevel } from '@/features/advice/domain/outfit-level';
 import type { Followed } from '@/features/advice/domain/situation';
-import { outfitSlots, type Slot } from '@/features/advice/domain/slots';
+import { listOutfitsByTime, type Slot } from '@/features/advice/domain/slots';
 import { wordAdvice } from '@/features/advice/domain/wording';
 import type { PhoneTime } from '@/features/device/domain/device';
 import type { Condition } from '@/features/forecast/domain/condition';
@@ -64,7 +64,7 @@ export function buildWidgetModel(followed: Followed | undefined, time: PhoneTime
     note: dotted(words.notes.find(({ kind }) => kind === 'now')?.title, words.rainUnknown),
     rain: words.rain ?? '',
     bring: things && copy.advice.bring(things),
-    slots: outfitSlots(situation, now),
+    slots: listOutfitsByTime(situation, now),
   };
 }
 

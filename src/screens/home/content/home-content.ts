@@ -5,7 +5,7 @@ import {
   type Day,
   type Situation,
 } from '@/features/advice/domain/situation';
-import { outfitSlots, type Slot } from '@/features/advice/domain/slots';
+import { listOutfitsByTime, type Slot } from '@/features/advice/domain/slots';
 import {
   wordAdvice,
   wordFeelsLike,
@@ -89,7 +89,7 @@ export function buildHomeContent(
     outHours,
     isOverridden: !isSameOutHours(outHours, usualOutHours(settings)),
     air: isToday && air && isAirFresh(air, now) ? airText(air) : undefined,
-    slots: outfitSlots(situation, now, {
+    slots: listOutfitsByTime(situation, now, {
       from: main.time,
       through: outSpanOn(situation, date).end,
     }),
