@@ -181,7 +181,9 @@ test('what version 1 stored opens whole', async () => {
   for (const slice of ['settings', 'places', 'overrides']) {
     expect(state[slice]).toMatchObject(stored('coatcheck:user', slice));
   }
-  expect(state.forecasts.byPlace).toEqual(stored('coatcheck:forecasts', 'byPlace'));
+  for (const field of ['byPlace', 'failuresByPlace']) {
+    expect(state.forecasts[field]).toEqual(stored('coatcheck:forecasts', field));
+  }
 });
 
 test('deleting a place removes its id from every storage row', async () => {
