@@ -13,9 +13,11 @@ export function launch(
   Frame: ComponentType<PropsWithChildren> = Fragment,
 ): StoreOpener {
   const open = createStoreOpener(services);
-  const fontsLoaded = loadFonts();
-  const openStoreWithFonts: StoreOpener = (acceptsLoss) =>
-    open(acceptsLoss).finally(() => fontsLoaded);
+  // Only the root component calls this, so a headless start loads no fonts.
+  const openStoreWithFonts: StoreOpener = (acceptsLoss) => {
+    const fontsLoaded = loadFonts();
+    return open(acceptsLoss).finally(() => fontsLoaded);
+  };
   void SplashScreen.preventAutoHideAsync();
   registerRootComponent(() => (
     <AppRoot services={services} open={openStoreWithFonts} Frame={Frame} />
