@@ -28,9 +28,11 @@ export function searchPlaces(index: PlaceIndex, query: string): SearchOutcome {
   if (words.join('').length < MIN_LETTERS) return { kind: 'tooShort' };
 
   let candidates = rankPlaces(index, words);
-  const nameWords = words.filter(isNameWord);
-  const canRetry = nameWords.length < words.length && nameWords.join('').length >= MIN_LETTERS;
-  if (candidates.length === 0 && canRetry) candidates = rankPlaces(index, nameWords);
+  if (candidates.length === 0) {
+    const nameWords = words.filter(isNameWord);
+    const canRetry = nameWords.length < words.length && nameWords.join('').length >= MIN_LETTERS;
+    if (canRetry) candidates = rankPlaces(index, nameWords);
+  }
   const [best] = candidates;
   if (!best) return { kind: 'none' };
 
