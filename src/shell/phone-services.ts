@@ -13,13 +13,14 @@ import type { Services } from '@/store/services';
 
 export function createPhoneServices(widgetHost: WidgetHost): Services {
   const app = `Coatcheck/${Constants.expoConfig?.version}`;
+  // metro.config.js fails the build if EXPO_PUBLIC_CONTACT is unset.
   const contact = process.env.EXPO_PUBLIC_CONTACT?.trim();
   return {
     clock: systemClock,
     connectivity: createSystemConnectivity(),
     storage: AsyncStorage,
     fetch: (url, init) => fetch(url, init),
-    userAgent: contact ? `${app} ${contact}` : app,
+    userAgent: `${app} ${contact}`,
     koreaKey: process.env.EXPO_PUBLIC_DATA_GO_KR_KEY,
     deviceUnit: getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C',
     newId: randomUUID,
